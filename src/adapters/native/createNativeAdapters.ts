@@ -1,0 +1,16 @@
+import type {DeviceAdapters} from '../DeviceAdapters';
+import {clipboardAdapter} from './clipboardAdapter';
+import {dialogAdapter} from './dialogAdapter';
+import {fileSystemAdapter} from './fileSystemAdapter';
+import {NativeTimePicker} from './NativeTimePicker';
+import {createSqliteAdapter} from './sqliteAdapter';
+
+export function createNativeAdapters(): DeviceAdapters {
+  return {
+    sqlite: createSqliteAdapter(),
+    fileSystem: fileSystemAdapter,
+    dialogs: dialogAdapter,
+    clipboard: clipboardAdapter,
+    TimePicker: NativeTimePicker,
+  };
+}
