@@ -72,3 +72,21 @@ export function formatSignedCentavos(centavos: number): string {
 export function removeZeroFraction(formattedAmount: string): string {
   return formattedAmount.replace(/\.00$/, '');
 }
+
+const ABBREVIATIONS = [
+  {suffix: 'M', centavos: 1_000_000 * CENTAVOS_PER_PESO},
+  {suffix: 'k', centavos: 1_000 * CENTAVOS_PER_PESO},
+];
+
+/**
+ * For chart axes and calendar cells: "7.5", "485", "1.2k", "3M". Truncates to
+ * one decimal below 100 units and to none above, so it never overstates.
+ */
+export function formatAbbreviatedPesos(centavos: number): string {
+  const unit = ABBREVIATIONS.find(entry => centavos >= entry.centavos) ?? {
+    suffix: '',
+    centavos: CENTAVOS_PER_PESO,
+  };
+  const tenths = Math.floor((centavos * 10) / unit.centavos);
+  return `${tenths < 1_000 ? tenths / 10 : Math.floor(tenths / 10)}${unit.suffix}`;
+}

@@ -1,0 +1,62 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {makeStyles} from '@rneui/themed';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
+import {View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {SPACING} from '../../theme/metrics';
+import {Snackbar} from '../feedback/Snackbar';
+import {ScreenHeader} from './ScreenHeader';
+
+interface ScreenProps {
+  /** A title, or a `ScreenHeader` element. */
+  header: string | ReactElement;
+  /** Stays at the bottom, and above the keyboard while that is open. */
+  footer?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  children,
+}: PropsWithChildren<ScreenProps>) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  return (
+    <View style={styles.screen}>
+      {typeof header === 'string' ? <ScreenHeader title={header} /> : header}
+      <View style={styles.body}>
+        {children}
+        <Snackbar bottomOffset={footer ? 0 : bottomInset} />
+      </View>
+      {footer ? (
+        // The keyboard covers the tab bar and the inset below the footer.
+        <KeyboardStickyView
+          offset={{opened: tabBarHeight + bottomInset}}
+          style={[styles.footer, {paddingBottom: SPACING.sm + bottomInset}]}>
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  body: {flex: 1},
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+}));

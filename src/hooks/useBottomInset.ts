@@ -1,0 +1,10 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+/** The safe-area inset that a screen must clear: 0 above the tab bar. */
+export function useBottomInset(): number {
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const insets = useSafeAreaInsets();
+  return tabBarHeight === undefined ? insets.bottom : 0;
+}

@@ -1,0 +1,26 @@
+import {createTheme, useTheme} from '@rneui/themed';
+
+import {DARK_COLORS, LIGHT_COLORS, type Palette} from './colors';
+
+declare module '@rneui/themed' {
+  interface Colors extends Omit<Palette, RneuiColorName> {}
+}
+
+/** The palette keys that RNEUI's `Colors` already declares. */
+type RneuiColorName =
+  | 'primary'
+  | 'background'
+  | 'divider'
+  | 'disabled'
+  | 'success'
+  | 'error'
+  | 'warning';
+
+export const APP_THEMES = {
+  light: createTheme({mode: 'light', lightColors: LIGHT_COLORS}),
+  dark: createTheme({mode: 'dark', darkColors: DARK_COLORS}),
+};
+
+export function usePalette(): Palette {
+  return useTheme().theme.colors;
+}
