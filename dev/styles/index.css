@@ -1,0 +1,5 @@
+@import './fonts.css';
+@import './page.css';
+@import './phoneBehavior.css';
+@import './frame.css';
+@import './standIns.css';
