@@ -15,3 +15,7 @@ export function getRelativePath(absolutePath) {
 export function readProjectFile(relativePath) {
   return readFileSync(resolveProjectPath(relativePath), 'utf8');
 }
+
+export function readProjectJson(relativePath) {
+  return JSON.parse(readProjectFile(relativePath));
+}
