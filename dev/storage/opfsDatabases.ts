@@ -19,6 +19,8 @@ let filePool: SAHPoolUtil;
 const connections: {fileName: string; database: Database}[] = [];
 
 export async function initializeSqlite(): Promise<void> {
+  // Suppresses a startup warning about the "opfs" VFS, which is not used.
+  Object.assign(globalThis, {sqlite3ApiConfig: {warn: () => {}}});
   sqlite3 = await loadSqlite();
   // After a reload the previous worker can still have the files open, and
   // installOpfsSAHPoolVfs deletes its directory if it cannot open them.
