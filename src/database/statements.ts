@@ -39,13 +39,16 @@ export function upsertRows<Column extends string>(
   keyColumn: NoInfer<Column>,
   rows: readonly Record<NoInfer<Column>, SqlValue>[],
 ): Promise<void> {
+  return insertRows(session, table, rows, buildUpsertClause(table, keyColumn));
+}
+
+/** The conflict clause that overwrites every column except `keyColumn`. */
+export function buildUpsertClause<Column extends string>(
+  table: Table<Column>,
+  keyColumn: NoInfer<Column>,
+): string {
   const assignments = table.columns
     .filter(column => column !== keyColumn)
     .map(column => `${column} = excluded.${column}`);
-  return insertRows(
-    session,
-    table,
-    rows,
-    `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join(', ')}`,
-  );
+  return `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join(', ')}`;
 }

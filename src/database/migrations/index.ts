@@ -1,4 +1,5 @@
 import {BALANCE_TABLES} from './version1/balanceTables';
+import {RESTORE_TABLES} from './version1/restoreTables';
 import {SETTINGS_TABLES} from './version1/settingsTables';
 import {TRANSACTION_TABLES} from './version1/transactionTables';
 
@@ -10,5 +11,10 @@ export type Migration = readonly string[];
  * A released migration never changes.
  */
 export const MIGRATIONS: readonly Migration[] = [
-  [...SETTINGS_TABLES, ...TRANSACTION_TABLES, ...BALANCE_TABLES],
+  [
+    ...SETTINGS_TABLES,
+    ...TRANSACTION_TABLES,
+    ...BALANCE_TABLES,
+    ...RESTORE_TABLES,
+  ],
 ];
