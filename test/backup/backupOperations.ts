@@ -72,13 +72,15 @@ export function getFailureText(operation: Promise<unknown>) {
 /** Everything that a backup covers, read without the export code. */
 export function readLedgerData({database}: TestLedger) {
   return database.runRead(async session => {
-    const {appMeta: _appMeta, ...settings} = await getSettings(session);
+    const {wallets, feeRules, fieldSettings} = await getSettings(session);
     const listRows = (tableName: string) =>
       session.selectRows<Record<string, unknown>>(
         `SELECT * FROM ${tableName} ORDER BY rowId`,
       );
     return {
-      ...settings,
+      wallets,
+      feeRules,
+      fieldSettings,
       transactions: await listRows('transactions'),
       transfers: await listRows('transfers'),
       balanceSnapshots: await listRows('balance_snapshots'),
