@@ -16,6 +16,10 @@ export interface MergeCounts {
   unchangedCount: number;
 }
 
+export function hasChanges({addedCount, updatedCount}: MergeCounts): boolean {
+  return addedCount + updatedCount > 0;
+}
+
 export interface SettingsMerge {
   /** Every local and added row. A wallet may still lack a fee rule. */
   settings: BackupSettings;

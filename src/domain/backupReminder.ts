@@ -1,4 +1,4 @@
-import {containsInstant, getPeriodRange} from './period';
+import {containsInstant, type TimeRange} from './period';
 import type {AppMeta} from './settings';
 
 /** The Ledger shows no reminder below this transaction count. */
@@ -16,10 +16,11 @@ export function isBackupOverdue(
 /** A dismissal lasts until the end of its local day. */
 export function isBackupReminderDue(
   {lastBackupAt, backupReminderDismissedAt}: AppMeta,
+  today: TimeRange,
   nowMs: number,
 ): boolean {
   const isDismissed =
     backupReminderDismissedAt !== null &&
-    containsInstant(getPeriodRange('day', nowMs), backupReminderDismissedAt);
+    containsInstant(today, backupReminderDismissedAt);
   return isBackupOverdue(lastBackupAt, nowMs) && !isDismissed;
 }

@@ -14,7 +14,11 @@ import {
   hasUserData,
   type HistorySection,
 } from '../../domain/backup';
-import {type MergeCounts, mergeSettings} from '../../domain/backupMerge';
+import {
+  hasChanges,
+  type MergeCounts,
+  mergeSettings,
+} from '../../domain/backupMerge';
 import type {LedgerStorage} from '../LedgerStorage';
 import {createProgressCounter, type ProgressListener} from '../progress';
 import type {StagedBackup} from './stageBackup';
@@ -50,12 +54,6 @@ export async function applyStagedBackup(
   } finally {
     await discardStagedBackup(storage);
   }
-}
-
-export function hasChanges(result: RestoreResult): boolean {
-  return Object.values(result).some(
-    counts => counts.addedCount + counts.updatedCount > 0,
-  );
 }
 
 async function restoreLedger(
@@ -99,7 +97,7 @@ async function restoreLedger(
   };
 
   // A repeated merge keeps the undo point of the first one.
-  if (undoFileName !== null && hasChanges(result)) {
+  if (undoFileName !== null && Object.values(result).some(hasChanges)) {
     await saveUndoPoint(session, {
       fileName: undoFileName,
       restoredAt: Date.now(),
