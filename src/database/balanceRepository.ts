@@ -27,21 +27,24 @@ export async function listAccountBalances(
   for (const accountId of [DRAWER_ACCOUNT_ID, ...wallets.map(({id}) => id)]) {
     const lastCount = await findLatestSnapshot(session, accountId);
     if (lastCount) {
-      const transactionDeltas =
-        accountId === DRAWER_ACCOUNT_ID
-          ? await listDrawerDeltas(session, lastCount, untilMs)
-          : await listWalletDeltas(session, lastCount, untilMs);
-      const transferDeltas = await listTransferDeltas(
-        session,
-        lastCount,
-        untilMs,
-      );
-      balances.push(
-        calculateBalance(lastCount, [...transactionDeltas, ...transferDeltas]),
-      );
+      balances.push(await getBalanceSince(session, lastCount, untilMs));
     }
   }
   return balances;
+}
+
+/** `lastCount` plus the deltas dated after it, up to and including `untilMs`. */
+export async function getBalanceSince(
+  session: SqlSession,
+  lastCount: BalanceSnapshot,
+  untilMs: number,
+): Promise<AccountBalance> {
+  const transactionDeltas =
+    lastCount.accountId === DRAWER_ACCOUNT_ID
+      ? await listDrawerDeltas(session, lastCount, untilMs)
+      : await listWalletDeltas(session, lastCount, untilMs);
+  const transferDeltas = await listTransferDeltas(session, lastCount, untilMs);
+  return calculateBalance(lastCount, [...transactionDeltas, ...transferDeltas]);
 }
 
 async function listDrawerDeltas(

@@ -3,23 +3,9 @@ import {parseSearchQuery, type TransactionFilter} from '../domain/search';
 import {sumTotals, type Totals} from '../domain/totals';
 import type {Transaction} from '../domain/transaction';
 import type {SqlSession} from './connection';
+import {buildPage, type Page, PAGE_SIZE, type PageCursor} from './paging';
 import {buildPlaceholders} from './statements';
 import {TRANSACTION_COLUMNS} from './transactionRepository';
-
-export const PAGE_SIZE = 50;
-
-/** The sort key of the last row of a page. The next page starts below it. */
-export interface PageCursor {
-  occurredAt: number;
-  rowId: number;
-}
-
-export interface TransactionPage {
-  /** Newest first. */
-  transactions: Transaction[];
-  /** Null if the page is not full. */
-  nextCursor: PageCursor | null;
-}
 
 /** A null `cursor` returns the first page. */
 export async function listTransactionPage(
@@ -27,7 +13,7 @@ export async function listTransactionPage(
   filter: TransactionFilter,
   cursor: PageCursor | null,
   pageSize = PAGE_SIZE,
-): Promise<TransactionPage> {
+): Promise<Page<Transaction>> {
   const {condition, params} = buildCondition(filter, cursor);
   const rows = await session.selectRows<Transaction & PageCursor>(
     `SELECT rowId, ${TRANSACTION_COLUMNS}
@@ -37,16 +23,10 @@ export async function listTransactionPage(
      LIMIT ?`,
     [...params, pageSize],
   );
-  const lastRow = rows[pageSize - 1];
-  return {
-    transactions: rows.map(({rowId: _rowId, ...transaction}) => transaction),
-    nextCursor: lastRow
-      ? {occurredAt: lastRow.occurredAt, rowId: lastRow.rowId}
-      : null,
-  };
+  return buildPage(rows, pageSize);
 }
 
-export interface SearchResult extends TransactionPage {
+export interface SearchResult extends Page<Transaction> {
   /** Of all matches, not only those of this page. */
   totals: Totals;
 }
@@ -60,7 +40,7 @@ export async function searchTransactions(
   filter: TransactionFilter,
 ): Promise<SearchResult> {
   const page = await listTransactionPage(session, filter, null);
-  const parts = page.transactions.map(getTransactionTotals);
+  const parts = page.records.map(getTransactionTotals);
   if (page.nextCursor) {
     const {condition, params} = buildCondition(filter, page.nextCursor);
     const remainingTotals = await session.getRow<Totals>(

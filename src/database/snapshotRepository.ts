@@ -1,5 +1,14 @@
 import type {BalanceSnapshot} from '../domain/balance';
+import type {CountSummary} from '../domain/count';
+import {ALL_TIME} from '../domain/period';
 import type {SqlSession} from './connection';
+import {
+  buildPage,
+  FIRST_PAGE_CURSOR,
+  type Page,
+  PAGE_SIZE,
+  type PageCursor,
+} from './paging';
 import {insertRows} from './statements';
 
 export const SNAPSHOTS_TABLE = {
@@ -23,13 +32,68 @@ export function insertSnapshots(
   return insertRows(session, SNAPSHOTS_TABLE, snapshots);
 }
 
+/** The account's latest count that is earlier than `beforeMs`. */
 export function findLatestSnapshot(
   session: SqlSession,
   accountId: string,
+  beforeMs = ALL_TIME.endMs,
 ): Promise<BalanceSnapshot | null> {
   return session.findRow(
     `SELECT ${SNAPSHOT_COLUMNS} FROM balance_snapshots
-     WHERE accountId = ? ORDER BY countedAt DESC, rowId DESC LIMIT 1`,
-    [accountId],
+     WHERE accountId = ? AND countedAt < ?
+     ORDER BY countedAt DESC, rowId DESC
+     LIMIT 1`,
+    [accountId, beforeMs],
   );
+}
+
+/** The time of the latest count of any account that is earlier than `beforeMs`. */
+export async function findLatestCountedAt(
+  session: SqlSession,
+  beforeMs = ALL_TIME.endMs,
+): Promise<number | null> {
+  const {countedAt} = await session.getRow<{countedAt: number | null}>(
+    'SELECT max(countedAt) AS countedAt FROM balance_snapshots WHERE countedAt < ?',
+    [beforeMs],
+  );
+  return countedAt;
+}
+
+export function listSnapshots(
+  session: SqlSession,
+  countedAt: number,
+): Promise<BalanceSnapshot[]> {
+  return session.selectRows(
+    `SELECT ${SNAPSHOT_COLUMNS} FROM balance_snapshots
+     WHERE countedAt = ? ORDER BY rowId`,
+    [countedAt],
+  );
+}
+
+export async function deleteSnapshots(
+  session: SqlSession,
+  countedAt: number,
+): Promise<void> {
+  await session.executeStatement(
+    'DELETE FROM balance_snapshots WHERE countedAt = ?',
+    [countedAt],
+  );
+}
+
+export async function listCountPage(
+  session: SqlSession,
+  cursor: PageCursor | null,
+): Promise<Page<CountSummary>> {
+  const rows = await session.selectRows<CountSummary & PageCursor>(
+    `SELECT min(rowId) AS rowId, min(id) AS id, countedAt AS occurredAt,
+       count(*) AS accountCount,
+       sum(max(expectedCentavos - countedCentavos, 0)) AS shortCentavos,
+       sum(max(countedCentavos - expectedCentavos, 0)) AS overCentavos
+     FROM balance_snapshots WHERE countedAt < ?
+     GROUP BY countedAt
+     ORDER BY countedAt DESC
+     LIMIT ?`,
+    [(cursor ?? FIRST_PAGE_CURSOR).occurredAt, PAGE_SIZE],
+  );
+  return buildPage(rows);
 }

@@ -1,6 +1,13 @@
 import type {TimeRange} from '../domain/period';
 import type {Transfer} from '../domain/transfer';
 import type {SqlSession} from './connection';
+import {
+  buildPage,
+  FIRST_PAGE_CURSOR,
+  type Page,
+  PAGE_SIZE,
+  type PageCursor,
+} from './paging';
 import {upsertRows} from './statements';
 
 export const TRANSFERS_TABLE = {
@@ -36,4 +43,28 @@ export async function sumTransferCosts(
     [range.startMs, range.endMs],
   );
   return costCentavos;
+}
+
+export async function deleteTransfer(
+  session: SqlSession,
+  transferId: string,
+): Promise<void> {
+  await session.executeStatement('DELETE FROM transfers WHERE id = ?', [
+    transferId,
+  ]);
+}
+
+export async function listTransferPage(
+  session: SqlSession,
+  cursor: PageCursor | null,
+): Promise<Page<Transfer>> {
+  const {occurredAt, rowId} = cursor ?? FIRST_PAGE_CURSOR;
+  const rows = await session.selectRows<Transfer & PageCursor>(
+    `SELECT rowId, ${TRANSFERS_TABLE.columns.join(', ')} FROM transfers
+     WHERE (occurredAt, rowId) < (?, ?)
+     ORDER BY occurredAt DESC, rowId DESC
+     LIMIT ?`,
+    [occurredAt, rowId, PAGE_SIZE],
+  );
+  return buildPage(rows);
 }

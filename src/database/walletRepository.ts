@@ -39,3 +39,28 @@ export function saveWallets(
   }));
   return upsertRows(session, WALLETS_TABLE, 'id', rows);
 }
+
+/** Whether a transaction, a transfer or a count references the wallet. */
+export async function hasWalletRecords(
+  session: SqlSession,
+  walletId: string,
+): Promise<boolean> {
+  const {hasRecords} = await session.getRow<{hasRecords: number}>(
+    `SELECT EXISTS (SELECT 1 FROM transactions WHERE walletId = ?)
+       OR EXISTS (SELECT 1 FROM transfers WHERE ? IN (fromAccountId, toAccountId))
+       OR EXISTS (SELECT 1 FROM balance_snapshots WHERE accountId = ?)
+       AS hasRecords`,
+    [walletId, walletId, walletId],
+  );
+  return hasRecords === 1;
+}
+
+/** Also deletes its fee rules. A foreign key rejects a wallet that has records. */
+export async function deleteWallet(
+  session: SqlSession,
+  walletId: string,
+): Promise<void> {
+  await session.executeStatement('DELETE FROM wallets WHERE id = ?', [
+    walletId,
+  ]);
+}

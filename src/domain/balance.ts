@@ -1,6 +1,7 @@
 import {DRAWER_ACCOUNT_ID} from './account';
 import {calculateAccountDeltas, type ChargedAmounts} from './accountDeltas';
 import type {Transaction} from './transaction';
+import type {Wallet} from './wallet';
 
 /** One count of one account. Counts that are saved together share `countedAt`. */
 export interface BalanceSnapshot {
@@ -66,15 +67,17 @@ function findDelta(
     : null;
 }
 
-/** The balances whose last count already includes `transaction`. */
-export function listBalancesCountedAfter(
+/** The accounts whose last count already includes `transaction`. */
+export function listCountedAccountIds(
   transaction: DatedAmounts,
   balances: readonly AccountBalance[],
-): AccountBalance[] {
-  return balances.filter(({accountId, lastCount}) => {
-    const delta = findDelta(transaction, accountId);
-    return delta !== null && delta.datedAt <= lastCount.countedAt;
-  });
+): string[] {
+  return balances
+    .filter(({accountId, lastCount}) => {
+      const delta = findDelta(transaction, accountId);
+      return delta !== null && delta.datedAt <= lastCount.countedAt;
+    })
+    .map(({accountId}) => accountId);
 }
 
 function getUncountedDelta(
@@ -85,19 +88,60 @@ function getUncountedDelta(
   return delta && delta.datedAt > lastCount.countedAt ? delta.centavos : 0;
 }
 
-/**
- * The balance that saving `transaction` would lower below zero, if any.
- * `original` is the stored version of an edited transaction.
- */
+/** How `balance` moves if `transaction` is stored, replacing any `original`. */
+export function calculateBalanceChange(
+  transaction: DatedAmounts,
+  original: DatedAmounts | null,
+  balance: AccountBalance,
+): number {
+  return (
+    getUncountedDelta(transaction, balance) -
+    getUncountedDelta(original, balance)
+  );
+}
+
+/** The balance that storing `transaction` would lower below zero, if any. */
 export function findInsufficientBalance(
   transaction: DatedAmounts,
   original: DatedAmounts | null,
   balances: readonly AccountBalance[],
 ): AccountBalance | undefined {
   return balances.find(balance => {
-    const changeCentavos =
-      getUncountedDelta(transaction, balance) -
-      getUncountedDelta(original, balance);
+    const changeCentavos = calculateBalanceChange(
+      transaction,
+      original,
+      balance,
+    );
     return changeCentavos < 0 && balance.expectedCentavos + changeCentavos < 0;
   });
+}
+
+/** The drawer, the active wallets, and inactive wallets that still hold money. */
+export function listAccountIdsInUse(
+  wallets: readonly Wallet[],
+  balances: readonly AccountBalance[],
+): string[] {
+  const walletsInUse = wallets.filter(
+    ({id, active}) =>
+      active ||
+      balances.some(
+        balance => balance.accountId === id && balance.expectedCentavos !== 0,
+      ),
+  );
+  return [DRAWER_ACCOUNT_ID, ...walletsInUse.map(({id}) => id)];
+}
+
+export function listBalancesInUse(
+  wallets: readonly Wallet[],
+  balances: readonly AccountBalance[],
+): AccountBalance[] {
+  const accountIds = listAccountIdsInUse(wallets, balances);
+  return balances.filter(({accountId}) => accountIds.includes(accountId));
+}
+
+export function findLastCountedAt(
+  balances: readonly AccountBalance[],
+): number | null {
+  const instants = balances.map(({lastCount}) => lastCount.countedAt);
+  return instants.length === 0 ? null : Math.max(...instants);
 }

@@ -44,11 +44,16 @@ export function formatDayLabel(instantMs: number, today: TimeRange): string {
   );
 }
 
+/** "Today", "Yesterday" or "Jan 4". */
+export function formatShortDay(instantMs: number, today: TimeRange): string {
+  return (
+    getRelativeDayName(instantMs, today) ?? formatShortDate(instantMs, today)
+  );
+}
+
 /** "Yesterday, 9:05 PM" or "Jan 6, 8:40 PM". */
 export function formatDayAndTime(instantMs: number, today: TimeRange): string {
-  const day =
-    getRelativeDayName(instantMs, today) ?? formatShortDate(instantMs, today);
-  return `${day}, ${formatTimeOfDay(instantMs)}`;
+  return `${formatShortDay(instantMs, today)}, ${formatTimeOfDay(instantMs)}`;
 }
 
 /** `formatDayAndTime` inside a sentence: "Last counted yesterday, 9:05 PM". */

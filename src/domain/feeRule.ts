@@ -1,5 +1,9 @@
 import {CENTAVOS_PER_PESO} from './money';
-import {createRecordId, SEEDED_UPDATED_AT} from './recordMetadata';
+import {
+  createRecordId,
+  getNextUpdatedAt,
+  SEEDED_UPDATED_AT,
+} from './recordMetadata';
 import type {FeeHandling, TxType} from './transaction';
 
 export const MAX_BASIS_POINTS = 2_000;
@@ -118,4 +122,29 @@ function calculateTieredFee(
     (amountCentavos - lastTier.maxAmountCentavos) / stepAmountCentavos,
   );
   return lastTier.feeCentavos + stepCount * stepFeeCentavos;
+}
+
+/** A formula and fee handling that the user entered for `txType`. */
+export interface FeeRuleChange {
+  txType: TxType;
+  formula: FeeFormula;
+  feeHandling: FeeHandling;
+}
+
+/** A rule of another type takes the formula and keeps its own fee handling. */
+export function applyFeeRuleChange(
+  rule: FeeRule,
+  change: FeeRuleChange,
+  nowMs: number,
+): FeeRule {
+  const {id, walletId, txType} = rule;
+  return {
+    id,
+    walletId,
+    txType,
+    ...change.formula,
+    feeHandling:
+      txType === change.txType ? change.feeHandling : rule.feeHandling,
+    updatedAt: getNextUpdatedAt(rule.updatedAt, nowMs),
+  };
 }

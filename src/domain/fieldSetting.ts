@@ -20,6 +20,15 @@ export const FIELD_LABELS: Record<OptionalField, string> = {
   NOTES: 'Notes',
 };
 
+/** For a label that stands beside its value. */
+export const FIELD_SHORT_LABELS: Record<OptionalField, string> = {
+  ...FIELD_LABELS,
+  REFERENCE: 'Reference',
+  SENDER: 'Sender',
+  RECIPIENT: 'Recipient',
+  CUSTOMER_NAME: 'Customer',
+};
+
 export const MAX_CUSTOMER_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 500;
 

@@ -40,6 +40,14 @@ export function listDaysOfMonth(instantMs: number): TimeRange[] {
   return listPeriodRanges('day', endMs - 1, dayjs(instantMs).daysInMonth());
 }
 
+export function listMonthsOfYear(instantMs: number): TimeRange[] {
+  return listPeriodRanges(
+    'month',
+    dayjs(instantMs).endOf('year').valueOf(),
+    12,
+  );
+}
+
 export function containsInstant(range: TimeRange, instantMs: number): boolean {
   return instantMs >= range.startMs && instantMs < range.endMs;
 }

@@ -4,6 +4,12 @@ import type {Wallet} from './wallet';
 
 export type AppearanceMode = 'SYSTEM' | 'LIGHT' | 'DARK';
 
+export const FORCED_COLOR_SCHEMES = {
+  SYSTEM: null,
+  LIGHT: 'light',
+  DARK: 'dark',
+} as const;
+
 /** State of this installation. It is not part of a backup. */
 export interface AppMeta {
   appearance: AppearanceMode;

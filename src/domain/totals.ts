@@ -20,3 +20,13 @@ export function sumTotals(parts: readonly Totals[]): Totals {
   }
   return totals;
 }
+
+/** Returns 0 if `periodFees` has no entry for `period`. */
+export function getPeriodFee(
+  periodFees: readonly PeriodFees[],
+  period: TimeRange,
+): number {
+  return (
+    periodFees.find(({startMs}) => startMs === period.startMs)?.feeCentavos ?? 0
+  );
+}

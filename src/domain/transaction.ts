@@ -74,6 +74,10 @@ export function getPendingLabel(txType: TxType): string {
   return txType === 'CASH_OUT' ? 'Unclaimed' : 'Unpaid';
 }
 
+export function getSettledLabel(txType: TxType): string {
+  return txType === 'CASH_OUT' ? 'Claimed' : 'Paid';
+}
+
 export function isCashPending(transaction: Transaction): boolean {
   return transaction.status === 'ACTIVE' && transaction.settledAt === null;
 }

@@ -1,3 +1,5 @@
+import {DRAWER_ACCOUNT_ID} from './account';
+
 /** A null account id is outside the business: the owner's own money. */
 export interface Transfer {
   id: string;
@@ -33,4 +35,25 @@ export function calculateTransferDelta(
       : amountCentavos;
   }
   return 0;
+}
+
+export const TRANSFER_KINDS = [
+  'TOP_UP',
+  'WITHDRAWAL',
+  'OWNER_DEPOSIT',
+  'OWNER_WITHDRAWAL',
+] as const;
+export type TransferKind = (typeof TRANSFER_KINDS)[number];
+
+export function getTransferKind({
+  fromAccountId,
+  toAccountId,
+}: Transfer): TransferKind {
+  if (fromAccountId === null) {
+    return 'OWNER_DEPOSIT';
+  }
+  if (toAccountId === null) {
+    return 'OWNER_WITHDRAWAL';
+  }
+  return toAccountId === DRAWER_ACCOUNT_ID ? 'WITHDRAWAL' : 'TOP_UP';
 }

@@ -2,10 +2,10 @@
 import Papa from 'papaparse';
 
 import {BATCH_ROW_COUNT} from '../../database/backup/historyTables';
+import type {Page} from '../../database/paging';
 import {
   listTransactionPage,
   searchTransactions,
-  type TransactionPage,
 } from '../../database/searchRepository';
 import type {TransactionFilter} from '../../domain/search';
 import type {Transaction} from '../../domain/transaction';
@@ -45,9 +45,9 @@ export function exportSpreadsheet(
         totals.transactionCount,
         onProgress,
       );
-      let page: TransactionPage | null = firstPage;
-      while (page && page.transactions.length > 0) {
-        const rows = page.transactions.map(formatCells);
+      let page: Page<Transaction> | null = firstPage;
+      while (page && page.records.length > 0) {
+        const rows = page.records.map(formatCells);
         await appendText(fileSystem, path, formatLines(rows));
         addProgress(rows.length);
         page =
