@@ -15,5 +15,8 @@ export function createBrowserAdapters(storage: PreviewStorage): DeviceAdapters {
       writeText: text => navigator.clipboard.writeText(text),
     },
     TimePicker: BrowserTimePicker,
+    overrideColorScheme(colorScheme) {
+      document.body.style.colorScheme = colorScheme ?? 'light dark';
+    },
   };
 }

@@ -10,7 +10,11 @@ export interface DeviceAdapters {
   dialogs: DialogAdapter;
   clipboard: ClipboardAdapter;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Themes the system's own controls. Null follows the system setting. */
+  overrideColorScheme(colorScheme: ColorScheme | null): void;
 }
+
+export type ColorScheme = 'light' | 'dark';
 
 export type SqlValue = string | number | null;
 
@@ -65,8 +69,7 @@ export interface PickedFile {
 }
 
 export type PickFileResult =
-  | {status: 'picked'; file: PickedFile}
-  | {status: 'cancelled'};
+  {status: 'picked'; file: PickedFile} | {status: 'cancelled'};
 
 export interface LocalFileCopy {
   path: string;
@@ -114,7 +117,7 @@ export interface TimeOfDay {
  */
 export interface TimePickerProps {
   value: TimeOfDay;
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   onChange: (value: TimeOfDay) => void;
   onClose: () => void;
 }

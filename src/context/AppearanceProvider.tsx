@@ -2,7 +2,7 @@ import {ThemeProvider} from '@rneui/themed';
 import type {PropsWithChildren} from 'react';
 import {useColorScheme} from 'react-native';
 
-import type {AppearanceMode} from '../domain/settings';
+import {type AppearanceMode, FORCED_COLOR_SCHEMES} from '../domain/settings';
 import {APP_THEMES} from '../theme/appTheme';
 
 export function AppearanceProvider({
@@ -10,8 +10,7 @@ export function AppearanceProvider({
   children,
 }: PropsWithChildren<{appearance: AppearanceMode}>) {
   const systemScheme = useColorScheme();
-  const isDark =
-    appearance === 'SYSTEM' ? systemScheme === 'dark' : appearance === 'DARK';
+  const isDark = (FORCED_COLOR_SCHEMES[appearance] ?? systemScheme) === 'dark';
   return (
     <ThemeProvider theme={isDark ? APP_THEMES.dark : APP_THEMES.light}>
       {children}

@@ -10,6 +10,7 @@ import {
 import {useDatabase} from '../context/DatabaseContext';
 import {useShowSnackbar} from '../context/SnackbarProvider';
 import type {SqlOperation, SqlSession} from '../database/connection';
+import type {Page, PageCursor} from '../database/paging';
 import {describeError} from '../domain/errorText';
 
 export const RECORDS_KEY = 'records';
@@ -41,9 +42,9 @@ export function useRecordsQuery<T>(
 }
 
 /** `useRecordsQuery` for a keyset-paged list. The first cursor is null. */
-export function usePagedQuery<Page extends {nextCursor: Cursor | null}, Cursor>(
+export function usePagedQuery<Result extends Page<unknown>>(
   key: readonly unknown[],
-  readPage: (session: SqlSession, cursor: Cursor | null) => Promise<Page>,
+  readPage: (session: SqlSession, cursor: PageCursor | null) => Promise<Result>,
 ) {
   const database = useDatabase();
   const isFocused = useIsFocused();
@@ -55,12 +56,13 @@ export function usePagedQuery<Page extends {nextCursor: Cursor | null}, Cursor>(
         if (signal.aborted) {
           throw new Error(`Query ${JSON.stringify(key)} was aborted`);
         }
-        return readPage(session, pageParam as Cursor | null);
+        return readPage(session, pageParam);
       }),
-    initialPageParam: null as Cursor | null,
+    initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
     enabled: isFocused,
     placeholderData: keepPreviousData,
+    // Frees the pages of a key as soon as no screen uses it.
     gcTime: 0,
   });
 }

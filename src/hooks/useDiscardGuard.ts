@@ -1,36 +1,45 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 export interface DiscardGuard {
   isPrompting: boolean;
   dismissPrompt: () => void;
-  /** Goes back without a prompt: after a save or a confirmed discard. */
-  closeScreen: () => void;
+  /** Leaves without a prompt. `action` defaults to going back. */
+  closeScreen: (action?: NavigationAction) => void;
 }
 
-/** Intercepts every way back while `isDirty`. Render `DiscardSheet` with it. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+/**
+ * Intercepts every way back while the JSON of `values` differs from that of
+ * `savedValues`. Render `DiscardSheet` with the result.
+ */
+export function useDiscardGuard<T>(values: T, savedValues: T): DiscardGuard {
   const navigation = useNavigation();
-  const [state, setState] = useState<'editing' | 'prompting' | 'closing'>(
-    'editing',
-  );
+  const [isPrompting, setIsPrompting] = useState(false);
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const isDirty = JSON.stringify(values) !== JSON.stringify(savedValues);
 
-  usePreventRemove(isDirty && state !== 'closing', () => {
+  usePreventRemove(isDirty && !exitAction, () => {
     Keyboard.dismiss();
-    setState('prompting');
+    setIsPrompting(true);
   });
 
-  // An effect, so that removal is allowed before the navigation occurs.
+  // An effect, so that removal is allowed before the action is dispatched.
   useEffect(() => {
-    if (state === 'closing') {
-      navigation.goBack();
+    if (exitAction) {
+      navigation.dispatch(exitAction);
     }
-  }, [state, navigation]);
+  }, [exitAction, navigation]);
 
   return {
-    isPrompting: state === 'prompting',
-    dismissPrompt: () => setState('editing'),
-    closeScreen: () => setState('closing'),
+    isPrompting: isPrompting && !exitAction,
+    dismissPrompt: () => setIsPrompting(false),
+    closeScreen: (action = CommonActions.goBack()) =>
+      setExitAction(current => current ?? action),
   };
 }

@@ -7,6 +7,7 @@ export const LIGHT_COLORS = {
   /** Text and icons on `header`, `primary` and `danger`. */
   onPrimary: '#ffffff',
   danger: '#c62828',
+  backdrop: '#000000',
   background: '#f5f5f5',
   card: '#ffffff',
   text: '#212121',
@@ -50,6 +51,7 @@ export const DARK_COLORS: Palette = {
   primary: '#1976d2',
   onPrimary: '#ffffff',
   danger: '#c62828',
+  backdrop: '#000000',
   background: '#121212',
   card: '#1e1e1e',
   text: '#e8e8e8',

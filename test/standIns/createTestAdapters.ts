@@ -24,5 +24,6 @@ export function createTestAdapters(): TestAdapters {
     dialogs: createMockDialogs(fileSystem),
     clipboard: createMockClipboard(),
     TimePicker: TestTimePicker,
+    overrideColorScheme: jest.fn(),
   };
 }

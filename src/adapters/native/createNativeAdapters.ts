@@ -1,3 +1,5 @@
+import {Appearance} from 'react-native';
+
 import type {DeviceAdapters} from '../DeviceAdapters';
 import {clipboardAdapter} from './clipboardAdapter';
 import {dialogAdapter} from './dialogAdapter';
@@ -12,5 +14,7 @@ export function createNativeAdapters(): DeviceAdapters {
     dialogs: dialogAdapter,
     clipboard: clipboardAdapter,
     TimePicker: NativeTimePicker,
+    overrideColorScheme: colorScheme =>
+      Appearance.setColorScheme(colorScheme ?? 'unspecified'),
   };
 }

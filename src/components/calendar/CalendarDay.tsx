@@ -10,7 +10,7 @@ import {
   getPeriodRange,
   type TimeRange,
 } from '../../domain/period';
-import type {PeriodFees} from '../../domain/totals';
+import {getPeriodFee, type PeriodFees} from '../../domain/totals';
 import {MIN_TOUCH_SIZE, RADIUS} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {Touchable} from '../inputs/Touchable';
@@ -36,8 +36,7 @@ export function CalendarDay({date}: {date?: {dateString: string}}) {
   );
   const localDate = dayjs(date?.dateString);
   const day = getPeriodRange('day', localDate.valueOf());
-  const feeCentavos =
-    dailyFees?.find(({startMs}) => startMs === day.startMs)?.feeCentavos ?? 0;
+  const feeCentavos = getPeriodFee(dailyFees ?? [], day);
   const isToday = day.startMs === today.startMs;
   const isSelected =
     selection !== null && containsInstant(selection, day.startMs);

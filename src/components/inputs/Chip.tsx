@@ -14,6 +14,8 @@ import {Touchable} from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibleName?: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
@@ -26,6 +28,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  accessibleName = label,
   onPress,
   role = 'button',
   isSelected = false,
@@ -47,7 +50,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={[styles.touchTarget, stretch && styles.stretchedTarget]}>

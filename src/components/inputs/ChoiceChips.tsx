@@ -3,7 +3,7 @@ import {ChipRow} from './ChipRow';
 
 interface ChoiceChipsProps<Value> {
   label: string;
-  options: readonly {value: Value; label: string}[];
+  options: readonly {value: Value; label: string; accessibleName?: string}[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
   outlined?: boolean;
@@ -28,6 +28,7 @@ export function ChoiceChips<Value extends string | number>({
           key={option.value}
           role="radio"
           label={option.label}
+          accessibleName={option.accessibleName}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
           outlined={outlined}

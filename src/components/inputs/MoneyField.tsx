@@ -1,13 +1,28 @@
+import type {StyleProp, ViewStyle} from 'react-native';
+
 import {formatCentavos, parseCentavos} from '../../domain/money';
+import {ScrollAnchor} from '../layout/ScrollAnchor';
+import type {FormErrorState} from './useFormErrors';
 import {TextField, type TextFieldProps} from './TextField';
 
-interface MoneyFieldProps extends TextFieldProps {
+interface MoneyFieldProps extends Omit<TextFieldProps, 'error'> {
+  /** The key of this input in `errorState.errors`. */
+  name: string;
+  errorState: FormErrorState;
   value: string;
   onChangeText: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** On blur, valid text is rewritten as "₱1,500.00"; other text is kept. */
-export function MoneyField({value, onChangeText, ...props}: MoneyFieldProps) {
+export function MoneyField({
+  name,
+  errorState,
+  value,
+  onChangeText,
+  style,
+  ...fieldProps
+}: MoneyFieldProps) {
   function reformatText() {
     const result = parseCentavos(value);
     if (result.isValid) {
@@ -16,14 +31,17 @@ export function MoneyField({value, onChangeText, ...props}: MoneyFieldProps) {
   }
 
   return (
-    <TextField
-      inputMode="decimal"
-      placeholder="₱"
-      selectTextOnFocus
-      value={value}
-      onChangeText={onChangeText}
-      onBlur={reformatText}
-      {...props}
-    />
+    <ScrollAnchor name={name} request={errorState.scrollRequest} style={style}>
+      <TextField
+        inputMode="decimal"
+        placeholder="₱"
+        selectTextOnFocus
+        value={value}
+        error={errorState.errors[name]}
+        onChangeText={onChangeText}
+        onBlur={reformatText}
+        {...fieldProps}
+      />
+    </ScrollAnchor>
   );
 }

@@ -4,18 +4,21 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {useRequiredContext} from '../../context/useRequiredContext';
 import {ScrollToViewContext} from './ScreenScrollView';
 
+/** Each new object scrolls once, so the same anchor can be requested again. */
+export interface ScrollRequest {
+  anchorName: string | undefined;
+}
+
 interface ScrollAnchorProps {
-  /** Whether this anchor contains the form's first error. */
-  isTarget: boolean;
-  /** The number of rejected submits. Each increase scrolls to the target. */
-  rejectionCount: number;
+  name: string;
+  request: ScrollRequest | null;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Scrolls its children into view inside a `ScreenScrollView`. */
 export function ScrollAnchor({
-  isTarget,
-  rejectionCount,
+  name,
+  request,
   style,
   children,
 }: PropsWithChildren<ScrollAnchorProps>) {
@@ -24,18 +27,12 @@ export function ScrollAnchor({
     'ScreenScrollView',
   );
   const viewRef = useRef<View>(null);
-  const previousCountRef = useRef(rejectionCount);
 
   useEffect(() => {
-    if (
-      rejectionCount > previousCountRef.current &&
-      isTarget &&
-      viewRef.current
-    ) {
+    if (request?.anchorName === name && viewRef.current) {
       scrollToView(viewRef.current);
     }
-    previousCountRef.current = rejectionCount;
-  }, [isTarget, rejectionCount, scrollToView]);
+  }, [name, request, scrollToView]);
 
   return (
     <View ref={viewRef} collapsable={false} style={style}>

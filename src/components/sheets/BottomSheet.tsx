@@ -1,6 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -52,7 +52,14 @@ export function BottomSheet({
       backdropOpacity={0.55}
       animationInTiming={durationMs}
       backdropTransitionInTiming={durationMs}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
       onModalShow={onShow}
       style={styles.modal}>
@@ -84,6 +91,7 @@ export function BottomSheet({
 
 const useStyles = makeStyles(({colors}) => ({
   modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
   container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     flexShrink: 1,

@@ -1,0 +1,19 @@
+import throttle from 'lodash.throttle';
+import {useEffect, useMemo, useState} from 'react';
+
+/** Follows `value` at most once per `intervalMs`, always ending on the latest. */
+export function useThrottledValue(value: string, intervalMs: number): string {
+  const [throttledValue, setThrottledValue] = useState(value);
+  const updateValue = useMemo(
+    () => throttle(setThrottledValue, intervalMs),
+    [intervalMs],
+  );
+
+  useEffect(() => {
+    updateValue(value);
+  }, [updateValue, value]);
+
+  useEffect(() => updateValue.cancel, [updateValue]);
+
+  return throttledValue;
+}
