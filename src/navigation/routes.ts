@@ -52,6 +52,8 @@ export type TabScreenProps<Route extends keyof TabRoutes> =
     StackScreenProps<'Tabs'>
   >;
 
+export type TabNavigation = TabScreenProps<keyof TabRoutes>['navigation'];
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList extends RootRoutes {}

@@ -1,0 +1,106 @@
+import {type PropsWithChildren, type ReactNode, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardEvents} from 'react-native-keyboard-controller';
+
+import {SaveErrorNotice} from '../../../components/feedback/SaveErrorNotice';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenHeader} from '../../../components/layout/ScreenHeader';
+import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
+import {ScrollAnchor} from '../../../components/layout/ScrollAnchor';
+import {SPACING} from '../../../theme/metrics';
+import {DuplicateSheet} from '../DuplicateSheet';
+import type {CheckedSave} from '../useCheckedSave';
+import {AmountCard} from './AmountCard';
+import {DateButton} from './DateButton';
+import {Keypad} from './Keypad';
+import {OptionalFieldsCard} from './OptionalFieldsCard';
+import {QuickAmounts} from './QuickAmounts';
+import {useKeypadLayout} from './useKeypadLayout';
+import type {TransactionFormState} from './useTransactionForm';
+
+interface TransactionFormProps {
+  title: string;
+  form: TransactionFormState;
+  checkedSave: CheckedSave;
+  saveButtons: ReactNode;
+  headerAction?: ReactNode;
+  /** Shown between the amount and the optional fields. */
+  notice?: ReactNode;
+}
+
+/** The screen that adds and edits a transaction. `children` are its sheets. */
+export function TransactionForm({
+  title,
+  form,
+  checkedSave,
+  saveButtons,
+  headerAction,
+  notice,
+  children,
+}: PropsWithChildren<TransactionFormProps>) {
+  const {keyHeight, hasQuickAmountRow} = useKeypadLayout();
+  const {activeInput, activateAmount} = form;
+  const isKeypadActive = activeInput === 'AMOUNT' || activeInput === 'FEE';
+
+  // Android's back button hides the keyboard without blurring its input.
+  useEffect(() => {
+    if (isKeypadActive) {
+      return undefined;
+    }
+    const subscription = KeyboardEvents.addListener(
+      'keyboardDidHide',
+      activateAmount,
+    );
+    return () => subscription.remove();
+  }, [isKeypadActive, activateAmount]);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          actions={
+            <>
+              {headerAction}
+              <DateButton
+                instantMs={form.draft.occurredAt}
+                onChange={occurredAt => form.changeDraft({occurredAt})}
+              />
+            </>
+          }
+        />
+      }
+      footer={
+        <>
+          <SaveErrorNotice error={checkedSave.error} />
+          {isKeypadActive && (
+            <View style={styles.keypad}>
+              {hasQuickAmountRow && <QuickAmounts form={form} />}
+              <Keypad keyHeight={keyHeight} onPressKey={form.pressKey} />
+            </View>
+          )}
+          {saveButtons}
+        </>
+      }>
+      <ScreenScrollView contentStyle={styles.content}>
+        <ScrollAnchor name="TOP" request={form.scrollRequest}>
+          <AmountCard form={form} includesQuickAmounts={!hasQuickAmountRow} />
+        </ScrollAnchor>
+        {notice}
+        <OptionalFieldsCard form={form} />
+      </ScreenScrollView>
+      {checkedSave.duplicatePrompt && (
+        <DuplicateSheet
+          {...checkedSave.duplicatePrompt}
+          confirmLabel="Save anyway"
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.sm, paddingVertical: SPACING.sm},
+  keypad: {marginVertical: -SPACING.xs},
+});
