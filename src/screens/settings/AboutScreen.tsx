@@ -1,0 +1,75 @@
+import {Image, StyleSheet, View} from 'react-native';
+
+import logo from '../../assets/logo.png';
+import {AppText} from '../../components/AppText';
+import {IconCircle} from '../../components/IconCircle';
+import {Card} from '../../components/layout/Card';
+import {ListCard} from '../../components/layout/ListCard';
+import {Screen} from '../../components/layout/Screen';
+import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
+import {SPACING} from '../../theme/metrics';
+import {INDEPENDENCE_TEXT, VERSION_TEXT} from './settingsText';
+
+const STATEMENTS = [
+  {
+    icon: 'cloud-off',
+    tone: 'accent',
+    title: 'Only on this phone',
+    text: 'There is no account and no server. Everything works in airplane mode.',
+  },
+  {
+    icon: 'warning',
+    tone: 'warning',
+    title: 'Uninstalling erases your records',
+    text: 'Export a backup first, and keep a copy away from this phone.',
+  },
+  {
+    icon: 'storefront',
+    tone: 'teal',
+    title: 'Independent',
+    text: INDEPENDENCE_TEXT,
+  },
+] as const;
+
+export function AboutScreen() {
+  return (
+    <Screen header="About Talakita">
+      <ScreenScrollView>
+        <Card style={styles.identity}>
+          <Image aria-hidden source={logo} style={styles.logo} />
+          <AppText variant="title">Talakita</AppText>
+          <AppText color="secondaryText">{VERSION_TEXT}</AppText>
+        </Card>
+        <ListCard>
+          {STATEMENTS.map(({icon, tone, title, text}) => (
+            <View key={title} accessible style={styles.statement}>
+              <IconCircle icon={icon} tone={tone} />
+              <View style={styles.text}>
+                <AppText variant="medium">{title}</AppText>
+                <AppText variant="caption" color="secondaryText">
+                  {text}
+                </AppText>
+              </View>
+            </View>
+          ))}
+        </ListCard>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xl,
+  },
+  logo: {width: 72, height: 72, marginBottom: SPACING.sm},
+  statement: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  text: {flex: 1},
+});
