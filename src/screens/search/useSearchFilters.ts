@@ -1,0 +1,57 @@
+import {useMemo, useState} from 'react';
+
+import {useToday} from '../../context/TodayProvider';
+import {
+  type DateSelection,
+  resolveDateSelection,
+} from '../../domain/dateSelection';
+import type {TransactionFilter} from '../../domain/search';
+import type {RootRoutes} from '../../navigation/routes';
+
+export interface FilterSelections extends Omit<
+  TransactionFilter,
+  'query' | 'range'
+> {
+  dates: DateSelection;
+}
+
+const NO_SELECTIONS: FilterSelections = {
+  dates: {kind: 'ALL'},
+  walletIds: [],
+  txTypes: [],
+  includeVoided: false,
+};
+
+function getInitialSelections(params: RootRoutes['Search']): FilterSelections {
+  if (!params) {
+    return NO_SELECTIONS;
+  }
+  return {
+    dates: {kind: 'CUSTOM', range: params.range},
+    walletIds: params.walletId ? [params.walletId] : [],
+    txTypes: params.txType ? [params.txType] : [],
+    includeVoided: false,
+  };
+}
+
+export function useSearchFilters(query: string, params: RootRoutes['Search']) {
+  const today = useToday();
+  const [selections, setSelections] = useState(getInitialSelections(params));
+
+  const filter = useMemo((): TransactionFilter => {
+    const {dates, ...otherSelections} = selections;
+    return {
+      ...otherSelections,
+      query,
+      range: resolveDateSelection(dates, today),
+    };
+  }, [selections, query, today]);
+
+  return {
+    filter,
+    selections,
+    changeSelections: (changes: Partial<FilterSelections>) =>
+      setSelections(current => ({...current, ...changes})),
+    clearSelections: () => setSelections(NO_SELECTIONS),
+  };
+}
