@@ -56,14 +56,12 @@ const formula: fc.Arbitrary<FeeFormula> = fc.oneof(
   }),
   fc.record({
     mode: fc.constant('TIERED'),
-    tiers: fc
-      .array(ruleFee)
-      .map(fees =>
-        fees.map((feeCentavos, index) => ({
-          maxAmountCentavos: (index + 1) * 50_000,
-          feeCentavos,
-        })),
-      ),
+    tiers: fc.array(ruleFee).map(fees =>
+      fees.map((feeCentavos, index) => ({
+        maxAmountCentavos: (index + 1) * 50_000,
+        feeCentavos,
+      })),
+    ),
     stepAmountCentavos: fc.integer({min: 10_000, max: 1_000_000}),
     stepFeeCentavos: fc.nat(10_000),
   }),
