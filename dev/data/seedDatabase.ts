@@ -1,0 +1,60 @@
+import type {SqliteAdapter} from '../../src/adapters/DeviceAdapters';
+import {updateAppMeta} from '../../src/database/appMetaRepository';
+import type {SqlSession} from '../../src/database/connection';
+import {openDatabase} from '../../src/database/openDatabase';
+import {listTransactionPage} from '../../src/database/searchRepository';
+import {updateTransaction} from '../../src/database/transactionRepository';
+import {getPeriodRange} from '../../src/domain/period';
+import {ALL_TRANSACTIONS} from '../../src/domain/search';
+import {insertBalanceHistory} from './insertBalanceHistory';
+import {
+  BUSY_DAILY_ROW_COUNT,
+  CLOSING_OFFSET_MS,
+  insertHistory,
+} from './insertHistory';
+
+const SEED = 1;
+const SAMPLE_DAILY_ROW_COUNT = 32;
+
+/** `dataset` is "sample", a year at a small store, or a row count. */
+export async function seedDatabase(
+  sqlite: SqliteAdapter,
+  dataset: 'sample' | number,
+): Promise<void> {
+  const database = await openDatabase(sqlite);
+  await database.runWrite(session =>
+    dataset === 'sample'
+      ? insertSampleStore(session)
+      : insertHistory(session, {
+          rowCount: dataset,
+          dailyRowCount: BUSY_DAILY_ROW_COUNT,
+          seed: SEED,
+        }),
+  );
+}
+
+async function insertSampleStore(session: SqlSession): Promise<void> {
+  await insertHistory(session, {
+    rowCount: 365 * SAMPLE_DAILY_ROW_COUNT,
+    dailyRowCount: SAMPLE_DAILY_ROW_COUNT,
+    seed: SEED,
+  });
+
+  const {records} = await listTransactionPage(
+    session,
+    {...ALL_TRANSACTIONS, includeVoided: false},
+    null,
+  );
+  for (const txType of ['CASH_OUT', 'LOAD']) {
+    const transaction = records.find(record => record.txType === txType);
+    if (transaction) {
+      await updateTransaction(session, transaction.id, {settledAt: null});
+    }
+  }
+
+  await insertBalanceHistory(session);
+  const backupDay = getPeriodRange('day', Date.now(), -3);
+  await updateAppMeta(session, {
+    lastBackupAt: backupDay.startMs + CLOSING_OFFSET_MS,
+  });
+}
