@@ -15,7 +15,10 @@ export function isBackupOverdue(
 
 /** A dismissal lasts until the end of its local day. */
 export function isBackupReminderDue(
-  {lastBackupAt, backupReminderDismissedAt}: AppMeta,
+  {
+    lastBackupAt,
+    backupReminderDismissedAt,
+  }: Pick<AppMeta, 'lastBackupAt' | 'backupReminderDismissedAt'>,
   today: TimeRange,
   nowMs: number,
 ): boolean {

@@ -42,31 +42,22 @@ export async function summarizeHistory(
   };
 }
 
-export interface HistoryPage<Section extends HistorySection> {
-  /** In insertion order. */
-  records: HistoryRecords[Section][];
-  /** Null if the page is not full. */
-  nextCursor: number | null;
-}
-
-/** `cursor` is the last `rowId` of the previous page, or 0 for the first. */
-export async function listHistoryPage<Section extends HistorySection>(
+/**
+ * The next records in insertion order, after the one whose id is `previousId`.
+ * A null `previousId` returns the first page.
+ */
+export function listHistoryPage<Section extends HistorySection>(
   session: SqlSession,
   section: Section,
-  cursor: number,
-): Promise<HistoryPage<Section>> {
+  previousId: string | null,
+): Promise<HistoryRecords[Section][]> {
   const {name, columns} = LEDGER_TABLES[section];
   // searchText is derived from the other columns.
   const fields = columns.filter(column => column !== 'searchText');
-  const rows = await session.selectRows<{rowId: number}>(
-    `SELECT rowId, ${fields.join(', ')} FROM ${name}
-     WHERE rowId > ? ORDER BY rowId LIMIT ?`,
-    [cursor, BATCH_ROW_COUNT],
+  return session.selectRows(
+    `SELECT ${fields.join(', ')} FROM ${name}
+     WHERE rowId > coalesce((SELECT rowId FROM ${name} WHERE id = ?), 0)
+     ORDER BY rowId LIMIT ?`,
+    [previousId, BATCH_ROW_COUNT],
   );
-  return {
-    records: rows.map(
-      ({rowId: _rowId, ...record}) => record as HistoryRecords[Section],
-    ),
-    nextCursor: rows[BATCH_ROW_COUNT - 1]?.rowId ?? null,
-  };
 }

@@ -1,4 +1,5 @@
 import type {FileSystemAdapter} from '../../adapters/DeviceAdapters';
+import {runBulkWrite} from '../../database/backup/databaseFile';
 import {summarizeHistory} from '../../database/backup/historyRepository';
 import {
   deleteLedger,
@@ -48,7 +49,7 @@ export async function applyStagedBackup(
   onProgress?: ProgressListener,
 ): Promise<RestoreResult> {
   try {
-    return await storage.database.runWrite(session =>
+    return await runBulkWrite(storage.database, session =>
       restoreLedger(session, storage.fileSystem, backup, mode, onProgress),
     );
   } finally {

@@ -1,6 +1,5 @@
 import type {FileSystemAdapter} from '../../adapters/DeviceAdapters';
 import {
-  type HistoryPage,
   listHistoryPage,
   summarizeHistory,
 } from '../../database/backup/historyRepository';
@@ -56,21 +55,18 @@ export async function writeBackupFile(
     section: Section,
   ) {
     await writeText(`,\n"${section}":[`);
-    let cursor: number | null = 0;
-    while (cursor !== null) {
-      const {records, nextCursor}: HistoryPage<Section> = await listHistoryPage(
+    let records = await listHistoryPage(session, section, null);
+    let separator = '';
+    while (records.length > 0) {
+      const elements = records.map(HISTORY_SERIALIZERS[section]);
+      await writeText(separator + formatElements(elements));
+      onPage(records.length);
+      separator = ',';
+      records = await listHistoryPage(
         session,
         section,
-        cursor,
+        records.at(-1)?.id ?? null,
       );
-      if (records.length > 0) {
-        const elements = formatElements(
-          records.map(HISTORY_SERIALIZERS[section]),
-        );
-        await writeText(cursor === 0 ? elements : `,${elements}`);
-        onPage(records.length);
-      }
-      cursor = nextCursor;
     }
     await writeText('\n]');
   }

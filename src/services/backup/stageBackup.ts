@@ -1,6 +1,9 @@
 // Loads zod, so the app imports this module only through `import()`.
 import type {DialogAdapter, PickedFile} from '../../adapters/DeviceAdapters';
-import {getUsedByteCount} from '../../database/backup/databaseFile';
+import {
+  getUsedByteCount,
+  runBulkWrite,
+} from '../../database/backup/databaseFile';
 import {summarizeHistory} from '../../database/backup/historyRepository';
 import {STAGING_TABLES} from '../../database/backup/historyTables';
 import {
@@ -62,7 +65,7 @@ export async function stageBackup(
   const reader = await openJsonObject(
     await openChunkReader(fileSystem, path, onProgress),
   );
-  return database.runWrite(async session => {
+  return runBulkWrite(database, async session => {
     await createStagingTables(session);
     const content = await readSections(reader, session);
     await verifyReferences(session, content.settings);
