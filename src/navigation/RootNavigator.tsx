@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from '@rneui/themed';
 import {StyleSheet, View} from 'react-native';
 
+import {useLaunchCleanup} from '../hooks/useBackup';
 import {useColorSchemeOverride} from '../hooks/useColorSchemeOverride';
 import {BalancesScreen} from '../screens/balances/BalancesScreen';
 import {CloseDayScreen} from '../screens/balances/counts/CloseDayScreen';
@@ -14,6 +15,8 @@ import {TransfersScreen} from '../screens/balances/transfers/TransfersScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
 import {AboutScreen} from '../screens/settings/AboutScreen';
 import {AppearanceScreen} from '../screens/settings/AppearanceScreen';
+import {BackupScreen} from '../screens/settings/backup/BackupScreen';
+import {ExportSpreadsheetScreen} from '../screens/settings/backup/ExportSpreadsheetScreen';
 import {ApplyFeeRuleScreen} from '../screens/settings/feeRules/ApplyFeeRuleScreen';
 import {FeeRuleScreen} from '../screens/settings/feeRules/FeeRuleScreen';
 import {FieldSettingsScreen} from '../screens/settings/FieldSettingsScreen';
@@ -31,6 +34,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function RootNavigator() {
   const {theme} = useTheme();
   useColorSchemeOverride();
+  useLaunchCleanup();
   return (
     // Covers the launch screen, which remains as the window background.
     <View style={[styles.root, {backgroundColor: theme.colors.background}]}>
@@ -58,6 +62,11 @@ export function RootNavigator() {
           <Stack.Screen name="FieldSettings" component={FieldSettingsScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen
+            name="ExportSpreadsheet"
+            component={ExportSpreadsheetScreen}
+          />
           <Stack.Screen name="Balances" component={BalancesScreen} />
           <Stack.Screen name="CloseDay" component={CloseDayScreen} />
           <Stack.Screen name="CountHistory" component={CountHistoryScreen} />

@@ -31,6 +31,7 @@ export function BackupReminder() {
           <IconButton
             icon="close"
             label="Dismiss backup reminder"
+            size={20}
             onPress={dismissReminder}
           />
         }

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../theme/metrics';
+import {BackupReminder} from './BackupReminder';
 import {FeePrompt} from './FeePrompt';
 import {PendingCashCard} from './PendingCashCard';
 import {ShortcutCard} from './ShortcutCard';
@@ -14,6 +15,7 @@ export function LedgerOverview({hasTransactions}: {hasTransactions: boolean}) {
       <View style={styles.cards}>
         <ShortcutCard />
         <PendingCashCard />
+        <BackupReminder />
         {hasTransactions && <FeePrompt />}
       </View>
     </View>
