@@ -1,5 +1,7 @@
+const SEED_NAMES = ['empty', 'sample', 'longest'] as const;
+
 /** `empty` is a fresh install. A number is a transaction row count. */
-export type Seed = 'empty' | 'sample' | number;
+export type Seed = (typeof SEED_NAMES)[number] | number;
 
 export function buildSeedUrl(seed: Seed): string {
   return `${location.pathname}?seed=${seed}`;
@@ -8,12 +10,16 @@ export function buildSeedUrl(seed: Seed): string {
 /** Returns `null` if the page URL has no `seed` parameter. */
 export function readSeedParameter(): Seed | null {
   const value = new URLSearchParams(location.search).get('seed');
-  if (value === null || value === 'empty' || value === 'sample') {
-    return value;
+  if (value === null) {
+    return null;
+  }
+  const seedName = SEED_NAMES.find(name => name === value);
+  if (seedName) {
+    return seedName;
   }
   if (!/^\d+$/.test(value)) {
     throw new Error(
-      `seed is "${value}", expected "empty", "sample" or a row count`,
+      `seed is "${value}", expected ${SEED_NAMES.join(', ')} or a row count`,
     );
   }
   return Number(value);

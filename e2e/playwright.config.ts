@@ -6,7 +6,10 @@ const baseURL = `http://127.0.0.1:${port}`;
 const viteOptions = '--config dev/vite.config.mts --logLevel warn';
 
 export default defineConfig({
-  testMatch: '**/*.spec.ts',
+  projects: [
+    {name: 'tests', testMatch: '**/*.spec.ts'},
+    {name: 'screenshots', testMatch: 'captureScreenshots.ts'},
+  ],
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -15,6 +18,7 @@ export default defineConfig({
   expect: {timeout: 30_000},
   use: {
     baseURL,
+    actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
     hasTouch: true,
     locale: 'en-PH',

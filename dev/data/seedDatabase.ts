@@ -6,38 +6,45 @@ import {listTransactionPage} from '../../src/database/searchRepository';
 import {updateTransaction} from '../../src/database/transactionRepository';
 import {getPeriodRange} from '../../src/domain/period';
 import {ALL_TRANSACTIONS} from '../../src/domain/search';
+import type {Seed} from '../seedParameter';
 import {insertBalanceHistory} from './insertBalanceHistory';
 import {
   BUSY_DAILY_ROW_COUNT,
   CLOSING_OFFSET_MS,
   insertHistory,
 } from './insertHistory';
+import {insertLongestContent} from './insertLongestContent';
 
-const SEED = 1;
+const RANDOM_SEED = 1;
 const SAMPLE_DAILY_ROW_COUNT = 32;
 
-/** `dataset` is "sample", a year at a small store, or a row count. */
 export async function seedDatabase(
   sqlite: SqliteAdapter,
-  dataset: 'sample' | number,
+  dataset: Exclude<Seed, 'empty'>,
 ): Promise<void> {
   const database = await openDatabase(sqlite);
-  await database.runWrite(session =>
-    dataset === 'sample'
-      ? insertSampleStore(session)
-      : insertHistory(session, {
+  await database.runWrite(session => {
+    switch (dataset) {
+      case 'sample':
+        return insertSampleStore(session);
+      case 'longest':
+        return insertLongestContent(session);
+      default:
+        return insertHistory(session, {
           rowCount: dataset,
           dailyRowCount: BUSY_DAILY_ROW_COUNT,
-          seed: SEED,
-        }),
-  );
+          seed: RANDOM_SEED,
+        });
+    }
+  });
 }
 
+/** A year at a small store that tracks its balances. */
 async function insertSampleStore(session: SqlSession): Promise<void> {
   await insertHistory(session, {
     rowCount: 365 * SAMPLE_DAILY_ROW_COUNT,
     dailyRowCount: SAMPLE_DAILY_ROW_COUNT,
-    seed: SEED,
+    seed: RANDOM_SEED,
   });
 
   const {records} = await listTransactionPage(

@@ -1,12 +1,15 @@
 import {test as baseTest, expect} from '@playwright/test';
 
+import {type AppDriver, createAppDriver} from './appDriver';
+
 export {expect};
 
 /**
  * Playwright's `test`, which also fails on an uncaught error, a console error
  * or a request to another origin, in any page of the browser context.
  */
-export const test = baseTest.extend<{errorGuard: void}>({
+export const test = baseTest.extend<{app: AppDriver; errorGuard: void}>({
+  app: ({page}, runTest) => runTest(createAppDriver(page)),
   errorGuard: [
     async ({context, baseURL}, runTest) => {
       const errors: string[] = [];
