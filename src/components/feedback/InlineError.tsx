@@ -1,13 +1,20 @@
+import type {StyleProp, TextStyle} from 'react-native';
+
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {AppText} from '../AppText';
 
-export function InlineError({message}: {message: string | undefined}) {
+interface InlineErrorProps {
+message: string | undefined;
+style?: StyleProp<TextStyle>;
+}
+
+export function InlineError({message, style}: InlineErrorProps) {
   useAnnouncement(message);
   if (message === undefined) {
     return null;
   }
   return (
-    <AppText role="alert" variant="caption" color="error">
+    <AppText role="alert" variant="caption" color="error" style={style}>
       {message}
     </AppText>
   );

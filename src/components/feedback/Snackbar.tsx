@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
+import {useEffect} from 'react';
 import {View} from 'react-native';
 
 import {
@@ -11,12 +12,26 @@ import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Touchable} from '../inputs/Touchable';
 
-/** Each screen renders one above its footer; only the focused one is visible. */
-export function Snackbar({bottomOffset}: {bottomOffset: number}) {
+interface SnackbarProps {
+  /** The distance from that edge of the parent view. */
+  position: {top: number} | {bottom: number};
+}
+
+/** Each screen renders one; only that of the focused screen is visible. */
+export function Snackbar({position}: SnackbarProps) {
   const styles = useStyles();
   const message = useSnackbarMessage();
   const showSnackbar = useShowSnackbar();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const showsAction = isFocused && message?.action !== undefined;
+
+  // An action must not follow the user to a screen that it does not concern.
+  useEffect(
+    () => (showsAction ? navigation.addListener('blur', () => showSnackbar(null)) : undefined),
+    [showsAction, navigation, showSnackbar],
+  );
+
   if (!message || !isFocused) {
     return null;
   }
@@ -26,7 +41,7 @@ export function Snackbar({bottomOffset}: {bottomOffset: number}) {
     <View
       style={[
         styles.snackbar,
-        {marginBottom: bottomOffset},
+        position,
         !action && styles.nonInteractive,
       ]}>
       <Icon
@@ -62,7 +77,6 @@ const useStyles = makeStyles(({colors}) => ({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

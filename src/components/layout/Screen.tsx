@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {SPACING} from '../../theme/metrics';
@@ -19,14 +20,18 @@ interface ScreenProps {
   header: string | ReactElement;
   /** Stays at the bottom, and above the keyboard while that is open. */
   footer?: ReactNode;
+  /** For a screen whose content above the footer must stay visible. */
+  showsSnackbarOverHeader?: boolean;
 }
 
 export function Screen({
   header,
   footer,
+  showsSnackbarOverHeader,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   return (
@@ -34,7 +39,7 @@ export function Screen({
       {typeof header === 'string' ? <ScreenHeader title={header} /> : header}
       <View style={styles.body}>
         {children}
-        <Snackbar bottomOffset={footer ? 0 : bottomInset} />
+        {!showsSnackbarOverHeader && <Snackbar position={{bottom: SPACING.sm + (footer ? 0 : bottomInset)}} />}
       </View>
       {footer ? (
         // The keyboard covers the tab bar and the inset below the footer.
@@ -44,6 +49,7 @@ export function Screen({
           {footer}
         </KeyboardStickyView>
       ) : null}
+{showsSnackbarOverHeader && <Snackbar position={{top: insets.top + 2}} />}
     </View>
   );
 }

@@ -14,8 +14,8 @@ const STATEMENTS = [
   {
     icon: 'cloud-off',
     tone: 'accent',
-    title: 'Only on this phone',
-    text: 'There is no account and no server. Everything works in airplane mode.',
+    title: 'Works offline',
+    text: 'There is no account and no server. Your records are stored on this phone.',
   },
   {
     icon: 'warning',

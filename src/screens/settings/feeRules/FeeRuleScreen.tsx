@@ -92,7 +92,7 @@ export function FeeRuleScreen({
           <MenuRow
             icon="history"
             title="Apply to existing"
-            subtitle="Saves this rule, then shows what would change"
+            subtitle="Saves this rule, then previews"
             onPress={saveAndApply}
           />
         </ListCard>

@@ -9,7 +9,6 @@ import {
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/inputs/IconButton';
-import {ScrollAnchor} from '../../../components/layout/ScrollAnchor';
 import {calculateDraftFee} from '../../../domain/draftAmounts';
 import {formatKeypadDisplay, formatKeypadText} from '../../../domain/keypad';
 import {formatCentavos} from '../../../domain/money';
@@ -75,9 +74,7 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
 
   return (
     <View style={styles.row}>
-      <ScrollAnchor
-        name="AMOUNT"
-        request={form.scrollRequest}
+      <View
         style={styles.amount}>
         <AppText aria-hidden variant="caption" color="secondaryText">
           Amount
@@ -91,8 +88,8 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
           onActivate={() => form.activateInput('AMOUNT')}
           onChangeText={amountText => form.changeDraft({amountText})}
         />
-      </ScrollAnchor>
-      <ScrollAnchor name="FEE" request={form.scrollRequest} style={styles.fee}>
+      </View>
+      <View style={styles.fee}>
         <View style={styles.feeLabel}>
           <AppText variant="caption" color="secondaryText">
             Fee
@@ -119,7 +116,7 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
             onPress={isManual ? resetFee : editFee}
           />
         </View>
-      </ScrollAnchor>
+      </View>
     </View>
   );
 }

@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import {InlineError} from '../../../components/feedback/InlineError';
 import {ChoiceChips} from '../../../components/inputs/ChoiceChips';
 import {Card} from '../../../components/layout/Card';
-import {ScrollAnchor} from '../../../components/layout/ScrollAnchor';
 import {TX_TYPE_SHORT_LABELS, TX_TYPES} from '../../../domain/transaction';
 import {
   changeDraftType,
@@ -49,11 +48,9 @@ export function AmountCard({form, includesQuickAmounts}: AmountCardProps) {
         stretch
       />
       <AmountAndFee form={form} />
-      <InlineError message={errors.AMOUNT} />
-      <InlineError message={errors.FEE} />
-      <ScrollAnchor name="DATE" request={form.scrollRequest}>
-        <InlineError message={errors.DATE} />
-      </ScrollAnchor>
+      <InlineError message={errors.AMOUNT} style={styles.error} />
+<InlineError message={errors.FEE} style={styles.error} />
+<InlineError message={errors.DATE} style={styles.error} />
       {includesQuickAmounts && draft.amountText === '' ? (
         <QuickAmounts form={form} />
       ) : (
@@ -65,4 +62,5 @@ export function AmountCard({form, includesQuickAmounts}: AmountCardProps) {
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingTop: SPACING.xs},
+  error: {marginBottom: SPACING.sm},
 });

@@ -69,11 +69,7 @@ export function FieldRow({
         </View>
         {buttons ? <View style={styles.buttons}>{buttons}</View> : null}
       </View>
-      {error !== undefined && (
-        <View style={styles.error}>
-          <InlineError message={error} />
-        </View>
-      )}
+      <InlineError message={error} style={styles.error} />
       {children}
     </ScrollAnchor>
   );

@@ -56,6 +56,7 @@ export function TransactionForm({
 
   return (
     <Screen
+      showsSnackbarOverHeader
       header={
         <ScreenHeader
           title={title}

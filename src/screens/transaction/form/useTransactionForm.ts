@@ -4,7 +4,7 @@ import {Keyboard} from 'react-native';
 import type {ScrollRequest} from '../../../components/layout/ScrollAnchor';
 import {useSettings} from '../../../context/SettingsContext';
 import {type DraftInput, parseDraft} from '../../../domain/draftValidation';
-import type {OptionalField} from '../../../domain/fieldSetting';
+import {OPTIONAL_FIELDS, type OptionalField} from '../../../domain/fieldSetting';
 import {applyKeypadKey} from '../../../domain/keypad';
 import {getFirstErrorName} from '../../../domain/parseResult';
 import type {Transaction} from '../../../domain/transaction';
@@ -100,7 +100,8 @@ export function useTransactionForm(
     const {value, errors} = parseDraft(draft, context, Date.now());
     if (!value) {
       setShowsErrors(true);
-      setScrollRequest({anchorName: getFirstErrorName(errors)});
+      const errorName = getFirstErrorName(errors);
+setScrollRequest({anchorName: OPTIONAL_FIELDS.find(field => field === errorName) ?? 'TOP'});
     }
     return value;
   }
