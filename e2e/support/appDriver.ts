@@ -38,7 +38,7 @@ export function createAppDriver(page: Page) {
     await page.clock.setSystemTime(START_TIME);
     await page.goto(`/?seed=${seed}`);
     // Seeding is limited only by the test's own timeout.
-await page.getByRole('group', {name: /^Fees today/}).waitFor({timeout: 0});
+    await page.getByRole('group', {name: /^Fees today/}).waitFor({timeout: 0});
   }
 
   async function swipeRow(name: RegExp) {

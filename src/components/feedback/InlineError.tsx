@@ -4,8 +4,8 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {AppText} from '../AppText';
 
 interface InlineErrorProps {
-message: string | undefined;
-style?: StyleProp<TextStyle>;
+  message: string | undefined;
+  style?: StyleProp<TextStyle>;
 }
 
 export function InlineError({message, style}: InlineErrorProps) {

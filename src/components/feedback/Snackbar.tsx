@@ -28,7 +28,10 @@ export function Snackbar({position}: SnackbarProps) {
 
   // An action must not follow the user to a screen that it does not concern.
   useEffect(
-    () => (showsAction ? navigation.addListener('blur', () => showSnackbar(null)) : undefined),
+    () =>
+      showsAction
+        ? navigation.addListener('blur', () => showSnackbar(null))
+        : undefined,
     [showsAction, navigation, showSnackbar],
   );
 
@@ -38,12 +41,7 @@ export function Snackbar({position}: SnackbarProps) {
 
   const {text, isError, action} = message;
   return (
-    <View
-      style={[
-        styles.snackbar,
-        position,
-        !action && styles.nonInteractive,
-      ]}>
+    <View style={[styles.snackbar, position, !action && styles.nonInteractive]}>
       <Icon
         name={isError ? 'error' : 'check-circle'}
         color="onSnackbar"

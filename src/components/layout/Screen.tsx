@@ -39,7 +39,11 @@ export function Screen({
       {typeof header === 'string' ? <ScreenHeader title={header} /> : header}
       <View style={styles.body}>
         {children}
-        {!showsSnackbarOverHeader && <Snackbar position={{bottom: SPACING.sm + (footer ? 0 : bottomInset)}} />}
+        {!showsSnackbarOverHeader && (
+          <Snackbar
+            position={{bottom: SPACING.sm + (footer ? 0 : bottomInset)}}
+          />
+        )}
       </View>
       {footer ? (
         // The keyboard covers the tab bar and the inset below the footer.
@@ -49,7 +53,7 @@ export function Screen({
           {footer}
         </KeyboardStickyView>
       ) : null}
-{showsSnackbarOverHeader && <Snackbar position={{top: insets.top + 2}} />}
+      {showsSnackbarOverHeader && <Snackbar position={{top: insets.top + 2}} />}
     </View>
   );
 }

@@ -74,8 +74,7 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
 
   return (
     <View style={styles.row}>
-      <View
-        style={styles.amount}>
+      <View style={styles.amount}>
         <AppText aria-hidden variant="caption" color="secondaryText">
           Amount
         </AppText>

@@ -49,8 +49,8 @@ export function AmountCard({form, includesQuickAmounts}: AmountCardProps) {
       />
       <AmountAndFee form={form} />
       <InlineError message={errors.AMOUNT} style={styles.error} />
-<InlineError message={errors.FEE} style={styles.error} />
-<InlineError message={errors.DATE} style={styles.error} />
+      <InlineError message={errors.FEE} style={styles.error} />
+      <InlineError message={errors.DATE} style={styles.error} />
       {includesQuickAmounts && draft.amountText === '' ? (
         <QuickAmounts form={form} />
       ) : (

@@ -4,7 +4,10 @@ import {Keyboard} from 'react-native';
 import type {ScrollRequest} from '../../../components/layout/ScrollAnchor';
 import {useSettings} from '../../../context/SettingsContext';
 import {type DraftInput, parseDraft} from '../../../domain/draftValidation';
-import {OPTIONAL_FIELDS, type OptionalField} from '../../../domain/fieldSetting';
+import {
+  OPTIONAL_FIELDS,
+  type OptionalField,
+} from '../../../domain/fieldSetting';
 import {applyKeypadKey} from '../../../domain/keypad';
 import {getFirstErrorName} from '../../../domain/parseResult';
 import type {Transaction} from '../../../domain/transaction';
@@ -101,7 +104,9 @@ export function useTransactionForm(
     if (!value) {
       setShowsErrors(true);
       const errorName = getFirstErrorName(errors);
-setScrollRequest({anchorName: OPTIONAL_FIELDS.find(field => field === errorName) ?? 'TOP'});
+      setScrollRequest({
+        anchorName: OPTIONAL_FIELDS.find(field => field === errorName) ?? 'TOP',
+      });
     }
     return value;
   }
