@@ -131,20 +131,30 @@ export interface FeeRuleChange {
   feeHandling: FeeHandling;
 }
 
-/** A rule of another type takes the formula and keeps its own fee handling. */
+function hasFormula(rule: FeeRule, formula: FeeFormula): boolean {
+  return JSON.stringify({...rule, ...formula}) === JSON.stringify(rule);
+}
+
+/**
+ * A rule of another type takes the formula and keeps its own fee handling. An
+ * unchanged rule keeps its `updatedAt`, which decides a merge.
+ */
 export function applyFeeRuleChange(
   rule: FeeRule,
   change: FeeRuleChange,
   nowMs: number,
 ): FeeRule {
   const {id, walletId, txType} = rule;
+  const {feeHandling} = txType === change.txType ? change : rule;
+  if (hasFormula(rule, change.formula) && feeHandling === rule.feeHandling) {
+    return rule;
+  }
   return {
     id,
     walletId,
     txType,
     ...change.formula,
-    feeHandling:
-      txType === change.txType ? change.feeHandling : rule.feeHandling,
+    feeHandling,
     updatedAt: getNextUpdatedAt(rule.updatedAt, nowMs),
   };
 }

@@ -10,10 +10,14 @@ import type {Wallet} from '../domain/wallet';
 
 type WalletChanges = Partial<Pick<Wallet, 'name' | 'active' | 'sortOrder'>>;
 
+/** An unchanged wallet keeps its `updatedAt`, which decides a merge. */
 function applyWalletChanges(wallet: Wallet, changes: WalletChanges): Wallet {
+  const nextWallet = {...wallet, ...changes};
+  if (JSON.stringify(nextWallet) === JSON.stringify(wallet)) {
+    return wallet;
+  }
   return {
-    ...wallet,
-    ...changes,
+    ...nextWallet,
     updatedAt: getNextUpdatedAt(wallet.updatedAt, Date.now()),
   };
 }
@@ -68,12 +72,12 @@ export async function moveWallet(
   const wallets = await listWallets(session);
   const reorderedWallets = wallets.filter(({id}) => id !== walletId);
   reorderedWallets.splice(targetIndex, 0, getWallet(wallets, walletId));
-  const changedWallets = reorderedWallets.flatMap((wallet, sortOrder) =>
-    wallet.sortOrder === sortOrder
-      ? []
-      : [applyWalletChanges(wallet, {sortOrder})],
+  await saveWallets(
+    session,
+    reorderedWallets.map((wallet, sortOrder) =>
+      applyWalletChanges(wallet, {sortOrder}),
+    ),
   );
-  await saveWallets(session, changedWallets);
 }
 
 export async function deleteUnusedWallet(
