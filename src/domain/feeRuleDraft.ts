@@ -169,6 +169,7 @@ function parseTiers(
   errors: FormErrors,
 ): FeeTier[] {
   const tiers: FeeTier[] = [];
+  const usedLimits = new Set<number>();
   const filledDrafts = tierDrafts.filter(
     tier => (tier.maxAmountText + tier.feeText).trim() !== '',
   );
@@ -184,11 +185,15 @@ function parseTiers(
       names.fee,
       parseRuleFee(tierDraft.feeText),
     );
-    if (tiers.some(tier => tier.maxAmountCentavos === maxAmountCentavos)) {
+    if (maxAmountCentavos === null) {
+      continue;
+    }
+    if (usedLimits.has(maxAmountCentavos)) {
       errors[names.maxAmount] = 'This amount is already in the table';
-    } else if (maxAmountCentavos !== null && feeCentavos !== null) {
+    } else if (feeCentavos !== null) {
       tiers.push({maxAmountCentavos, feeCentavos});
     }
+    usedLimits.add(maxAmountCentavos);
   }
   return tiers.sort(
     (left, right) => left.maxAmountCentavos - right.maxAmountCentavos,
