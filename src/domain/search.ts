@@ -1,5 +1,6 @@
 import {normalizePhoneNumber, normalizeReference} from './identifiers';
 import {parseAmount} from './money';
+import {getParsedValue} from './parseResult';
 import {ALL_TIME, type TimeRange} from './period';
 import {collapseWhitespace, foldCase, removeControlCharacters} from './text';
 import type {Transaction, TxType} from './transaction';
@@ -64,9 +65,10 @@ export function parseSearchQuery(query: string): SearchCriteria | null {
   const identifiers = [normalizeReference(text), phoneNumber].filter(term =>
     /^[a-z0-9]+$/.test(term),
   );
-  const amount = parseAmount(text);
+  // "0917" is part of a number or a reference, not the amount ₱917.
+  const hasLeadingZero = /^0\d/.test(text);
   return {
     terms: [...new Set([text, ...identifiers])],
-    amountCentavos: amount.isValid ? amount.value : null,
+    amountCentavos: hasLeadingZero ? null : getParsedValue(parseAmount(text)),
   };
 }

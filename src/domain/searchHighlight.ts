@@ -32,17 +32,24 @@ export interface RowMatch {
   field: (Highlight & {label: string}) | null;
 }
 
-/** Ignores spaces, because display text groups the digits of identifiers. */
+/** Matches any term, with the pattern `separator` between its characters. */
+function buildTermPattern(terms: readonly string[], separator = ''): RegExp {
+  const patterns = terms.map(term =>
+    Array.from(term, character =>
+      character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&'),
+    ).join(separator),
+  );
+  return new RegExp(patterns.join('|'), 'i');
+}
+
+/** Falls back to ignoring spaces, because display text groups identifiers. */
 function findHighlight(
   text: string,
   terms: readonly string[],
 ): Highlight | null {
-  const patterns = terms.map(term =>
-    Array.from(term, character =>
-      character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&'),
-    ).join(' ?'),
-  );
-  const result = new RegExp(patterns.join('|'), 'i').exec(text);
+  const result =
+    buildTermPattern(terms).exec(text) ??
+    buildTermPattern(terms, ' ?').exec(text);
   if (!result) {
     return null;
   }
