@@ -29,12 +29,13 @@ export function formatReference(referenceNo: string): string {
     .replace(/^(\w{4})(\w{4})(\w{4})$/, '$1 $2 $3');
 }
 
+export function removePhoneSeparators(text: string): string {
+  return text.replace(SEPARATORS, '').replace(/[()]/g, '');
+}
+
 /** Also accepts a fragment: "+63 917" becomes "0917". Does not validate. */
 export function normalizePhoneNumber(text: string): string {
-  return text
-    .replace(SEPARATORS, '')
-    .replace(/[()]/g, '')
-    .replace(/^\+63/, '0');
+  return removePhoneSeparators(text).replace(/^\+63/, '0');
 }
 
 export function parsePhoneNumber(text: string): ParseResult<string> {

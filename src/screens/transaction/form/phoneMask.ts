@@ -1,7 +1,9 @@
 import {formatWithMask} from 'react-native-mask-input';
 
-// Any character except a separator, so that validation sees every mistake.
-const SIGNIFICANT_CHARACTER = /[^\s()-]/;
+import {removePhoneSeparators} from '../../../domain/identifiers';
+
+// Not only digits, so that validation sees every mistake.
+const ANY_CHARACTER = /./;
 
 // "0917 123 4567" and "+63 917 123 4567".
 const LOCAL_GROUP_STARTS = [4, 7];
@@ -18,12 +20,11 @@ function buildMask(text = '') {
   return text
     .split('')
     .flatMap((_, index) =>
-      groupStarts.includes(index)
-        ? [' ', SIGNIFICANT_CHARACTER]
-        : [SIGNIFICANT_CHARACTER],
+      groupStarts.includes(index) ? [' ', ANY_CHARACTER] : [ANY_CHARACTER],
     );
 }
 
 export function maskPhoneText(text: string): string {
-  return formatWithMask({text, mask: buildMask}).masked;
+  return formatWithMask({text: removePhoneSeparators(text), mask: buildMask})
+    .masked;
 }
