@@ -15,7 +15,7 @@ import {
   type ParseResult,
 } from './parseResult';
 import {validatePickedDate} from './period';
-import {collapseWhitespace, parseText} from './text';
+import {collapseWhitespace, parseText, removeControlCharacters} from './text';
 import type {Transaction} from './transaction';
 import {
   type DraftContext,
@@ -94,7 +94,7 @@ function parseOptionalFields(
     parseValue: (text: string) => ParseResult<T>,
   ): T | null {
     const setting = settings.fieldSettings.find(entry => entry.field === field);
-    const text = draft.fieldTexts[field];
+    const text = removeControlCharacters(draft.fieldTexts[field]);
     if (!setting?.visible) {
       return storedValue ?? null;
     }
