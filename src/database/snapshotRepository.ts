@@ -6,10 +6,14 @@ import {
   buildPage,
   FIRST_PAGE_CURSOR,
   type Page,
-  PAGE_SIZE,
   type PageCursor,
 } from './paging';
 import {insertRows} from './statements';
+
+// Smaller than other pages, because each listed count is then recalculated.
+const COUNT_PAGE_SIZE = 20;
+
+type CountKey = Pick<CountSummary, 'id' | 'occurredAt'>;
 
 export const SNAPSHOTS_TABLE = {
   name: 'balance_snapshots',
@@ -83,17 +87,14 @@ export async function deleteSnapshots(
 export async function listCountPage(
   session: SqlSession,
   cursor: PageCursor | null,
-): Promise<Page<CountSummary>> {
-  const rows = await session.selectRows<CountSummary & PageCursor>(
-    `SELECT min(rowId) AS rowId, min(id) AS id, countedAt AS occurredAt,
-       count(*) AS accountCount,
-       sum(max(expectedCentavos - countedCentavos, 0)) AS shortCentavos,
-       sum(max(countedCentavos - expectedCentavos, 0)) AS overCentavos
+): Promise<Page<CountKey>> {
+  const rows = await session.selectRows<CountKey & PageCursor>(
+    `SELECT min(rowId) AS rowId, min(id) AS id, countedAt AS occurredAt
      FROM balance_snapshots WHERE countedAt < ?
      GROUP BY countedAt
      ORDER BY countedAt DESC
      LIMIT ?`,
-    [(cursor ?? FIRST_PAGE_CURSOR).occurredAt, PAGE_SIZE],
+    [(cursor ?? FIRST_PAGE_CURSOR).occurredAt, COUNT_PAGE_SIZE],
   );
-  return buildPage(rows);
+  return buildPage(rows, COUNT_PAGE_SIZE);
 }

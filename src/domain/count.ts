@@ -12,15 +12,18 @@ import type {Totals} from './totals';
 
 export type CountEntry = Pick<BalanceSnapshot, 'accountId' | 'countedCentavos'>;
 
+/** Both are unsigned, and null if every snapshot is a starting balance. */
+interface CountDifferences {
+  shortCentavos: number | null;
+  overCentavos: number | null;
+}
+
 /** One row of the count history: all snapshots that share a `countedAt`. */
-export interface CountSummary {
+export interface CountSummary extends CountDifferences {
   id: string;
   /** Their `countedAt`. */
   occurredAt: number;
   accountCount: number;
-  /** Both are unsigned, and null if every snapshot is a starting balance. */
-  shortCentavos: number | null;
-  overCentavos: number | null;
 }
 
 export interface ReviewedSnapshot extends BalanceSnapshot {
@@ -43,6 +46,24 @@ export function hasMismatch({snapshots}: CountReport): boolean {
     ({correctedCentavos, countedCentavos}) =>
       correctedCentavos !== null && correctedCentavos !== countedCentavos,
   );
+}
+
+export function sumDifferences(
+  snapshots: readonly ReviewedSnapshot[],
+): CountDifferences {
+  const differences = snapshots.flatMap(
+    ({countedCentavos, correctedCentavos}) =>
+      correctedCentavos === null ? [] : [countedCentavos - correctedCentavos],
+  );
+  if (differences.length === 0) {
+    return {shortCentavos: null, overCentavos: null};
+  }
+  const sums = {shortCentavos: 0, overCentavos: 0};
+  for (const differenceCentavos of differences) {
+    sums.shortCentavos += Math.max(-differenceCentavos, 0);
+    sums.overCentavos += Math.max(differenceCentavos, 0);
+  }
+  return sums;
 }
 
 /** An account whose text is blank is skipped. Errors are named by account id. */

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
-import {listCountPage} from '../database/snapshotRepository';
 import {
   deleteLatestCount,
   getCountReport,
+  listCountSummaries,
   previewCount,
   saveCount,
 } from '../services/manageCounts';
@@ -26,7 +26,7 @@ export function useCountReport(countedAt: number) {
 }
 
 export function useCountPages() {
-  return usePagedQuery(['countPages'], listCountPage);
+  return usePagedQuery(['countPages'], listCountSummaries);
 }
 
 export function useSaveCount() {

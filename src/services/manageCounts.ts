@@ -3,16 +3,24 @@ import {
   listAccountBalances,
 } from '../database/balanceRepository';
 import type {SqlSession} from '../database/connection';
+import type {Page, PageCursor} from '../database/paging';
 import {getPendingTotals} from '../database/pendingCashRepository';
 import {
   deleteSnapshots,
   findLatestCountedAt,
   findLatestSnapshot,
   insertSnapshots,
+  listCountPage,
   listSnapshots,
 } from '../database/snapshotRepository';
 import {getRangeTotals} from '../database/totalsRepository';
-import type {CountEntry, CountReport, ReviewedSnapshot} from '../domain/count';
+import {
+  type CountEntry,
+  type CountReport,
+  type CountSummary,
+  type ReviewedSnapshot,
+  sumDifferences,
+} from '../domain/count';
 import {createRecordId} from '../domain/recordMetadata';
 
 /** Later than every stored count, even if the device clock moved back. */
@@ -82,10 +90,10 @@ export async function deleteLatestCount(
   await deleteSnapshots(session, countedAt);
 }
 
-export async function getCountReport(
+async function listReviewedSnapshots(
   session: SqlSession,
   countedAt: number,
-): Promise<CountReport> {
+): Promise<ReviewedSnapshot[]> {
   const snapshots: ReviewedSnapshot[] = [];
   for (const snapshot of await listSnapshots(session, countedAt)) {
     const previousCount = await findLatestSnapshot(
@@ -101,10 +109,35 @@ export async function getCountReport(
       correctedCentavos: balance?.expectedCentavos ?? null,
     });
   }
+  return snapshots;
+}
+
+/** Each result includes later changes to the records, as its report does. */
+export async function listCountSummaries(
+  session: SqlSession,
+  cursor: PageCursor | null,
+): Promise<Page<CountSummary>> {
+  const page = await listCountPage(session, cursor);
+  const records: CountSummary[] = [];
+  for (const count of page.records) {
+    const snapshots = await listReviewedSnapshots(session, count.occurredAt);
+    records.push({
+      ...count,
+      accountCount: snapshots.length,
+      ...sumDifferences(snapshots),
+    });
+  }
+  return {...page, records};
+}
+
+export async function getCountReport(
+  session: SqlSession,
+  countedAt: number,
+): Promise<CountReport> {
   const isLatest = countedAt === (await findLatestCountedAt(session));
   return {
     countedAt,
-    snapshots,
+    snapshots: await listReviewedSnapshots(session, countedAt),
     activity: await findActivity(session, countedAt),
     isLatest,
     pendingTotals: isLatest ? await getPendingTotals(session) : null,
