@@ -1,4 +1,5 @@
 import {DRAWER_ACCOUNT_ID} from './account';
+import type {AccountBalance} from './balance';
 import {MAX_NOTES_LENGTH} from './fieldSetting';
 import {formatCentavos, parseAmount, parseCentavos} from './money';
 import {collectValue, type FormErrors, type FormResult} from './parseResult';
@@ -54,7 +55,7 @@ function selectAccountId(
 }
 
 /** Replaces an account that `draft.kind` does not allow with the first that it does. */
-export function constrainAccounts(
+function constrainAccounts(
   draft: TransferDraft,
   walletIds: readonly string[],
 ): TransferDraft {
@@ -67,6 +68,21 @@ export function constrainAccounts(
     draft.fromAccountId,
   );
   return {...draft, fromAccountId, toAccountId};
+}
+
+/** A different kind starts from its default accounts. */
+export function changeTransferDraft(
+  draft: TransferDraft,
+  changes: Partial<TransferDraft>,
+  walletIds: readonly string[],
+): TransferDraft {
+  const changedDraft = {...draft, ...changes};
+  return constrainAccounts(
+    changedDraft.kind === draft.kind
+      ? changedDraft
+      : {...changedDraft, fromAccountId: null, toAccountId: null},
+    walletIds,
+  );
 }
 
 export function createTransferDraft(
@@ -147,4 +163,33 @@ export function completeTransfer(
     createdAt: original?.createdAt ?? nowMs,
     updatedAt: original ? getNextUpdatedAt(original.updatedAt, nowMs) : nowMs,
   };
+}
+
+function hasAccount(
+  transfer: Pick<Transfer, 'fromAccountId' | 'toAccountId'>,
+  accountId: string,
+): boolean {
+  return [transfer.fromAccountId, transfer.toAccountId].includes(accountId);
+}
+
+/** The accounts of `draft` whose balance a save cannot move, because of a count. */
+export function listCountedTransferAccountIds(
+  draft: TransferDraft,
+  original: Transfer | null,
+  balances: readonly AccountBalance[],
+): string[] {
+  return balances
+    .filter(({accountId, lastCount: {countedAt}}) => {
+      const isDraftCounted =
+        hasAccount(draft, accountId) &&
+        draft.occurredAt !== null &&
+        draft.occurredAt <= countedAt;
+      // Backdating an original that follows the count removes its delta.
+      const isOriginalUncounted =
+        original !== null &&
+        hasAccount(original, accountId) &&
+        original.occurredAt > countedAt;
+      return isDraftCounted && !isOriginalUncounted;
+    })
+    .map(({accountId}) => accountId);
 }

@@ -50,9 +50,7 @@ export function TransferAccountsCard({form}: {form: TransferForm}) {
         label="Kind of move"
         options={KIND_OPTIONS}
         selectedValue={draft.kind}
-        onSelect={kind =>
-          changeDraft({kind, fromAccountId: null, toAccountId: null})
-        }
+        onSelect={kind => changeDraft({kind})}
         outlined
         wraps
       />

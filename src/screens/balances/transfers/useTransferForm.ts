@@ -7,9 +7,10 @@ import {listAccountIdsInUse} from '../../../domain/balance';
 import {describeCountedAccounts} from '../../../domain/balanceText';
 import type {Transfer} from '../../../domain/transfer';
 import {
+  changeTransferDraft,
   completeTransfer,
-  constrainAccounts,
   createTransferDraft,
+  listCountedTransferAccountIds,
   parseTransferDraft,
   type TransferDraft,
 } from '../../../domain/transferDraft';
@@ -43,16 +44,14 @@ export function useTransferForm(original: Transfer | null) {
   const {submitForm, ...errorState} = useFormErrors(parseTransferDraft(draft));
   const guard = useDiscardGuard(draft, initialDraft);
 
-  const countedAccountIds = balances
-    .filter(
-      ({lastCount}) =>
-        draft.occurredAt !== null && draft.occurredAt <= lastCount.countedAt,
-    )
-    .map(({accountId}) => accountId)
-    .filter(id => id === draft.fromAccountId || id === draft.toAccountId);
+  const countedAccountIds = listCountedTransferAccountIds(
+    draft,
+    original,
+    balances,
+  );
 
   function changeDraft(changes: Partial<TransferDraft>) {
-    setDraft(current => constrainAccounts({...current, ...changes}, walletIds));
+    setDraft(current => changeTransferDraft(current, changes, walletIds));
   }
 
   function saveTransfer() {
