@@ -14,6 +14,11 @@ input {
   min-width: 0;
 }
 
+/* A phone's multiline input is as high as its text. */
+textarea {
+  field-sizing: content;
+}
+
 /*
  * native-stack hides a covered screen with `display: none`. FlashList then
  * measures every row as 0 high and mounts all of them.

@@ -1,6 +1,8 @@
 import {
   createContext,
+  type Dispatch,
   type PropsWithChildren,
+  type SetStateAction,
   useContext,
   useEffect,
   useState,
@@ -19,7 +21,7 @@ export interface SnackbarMessage {
 }
 
 /** Replaces the current message. Null dismisses it. */
-type ShowSnackbar = (message: SnackbarMessage | null) => void;
+type ShowSnackbar = Dispatch<SetStateAction<SnackbarMessage | null>>;
 
 // Two contexts, so that showing a message re-renders only the snackbar.
 const MessageContext = createContext<SnackbarMessage | null>(null);

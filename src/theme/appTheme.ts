@@ -1,4 +1,4 @@
-import {createTheme, useTheme} from '@rneui/themed';
+import {createTheme, type CreateThemeOptions, useTheme} from '@rneui/themed';
 
 import {DARK_COLORS, LIGHT_COLORS, type Palette} from './colors';
 
@@ -16,9 +16,13 @@ type RneuiColorName =
   | 'error'
   | 'warning';
 
+const components: CreateThemeOptions['components'] = {
+  Divider: (_props, theme) => ({width: 1, color: theme.colors.divider}),
+};
+
 export const APP_THEMES = {
-  light: createTheme({mode: 'light', lightColors: LIGHT_COLORS}),
-  dark: createTheme({mode: 'dark', darkColors: DARK_COLORS}),
+  light: createTheme({mode: 'light', lightColors: LIGHT_COLORS, components}),
+  dark: createTheme({mode: 'dark', darkColors: DARK_COLORS, components}),
 };
 
 export function usePalette(): Palette {

@@ -10,9 +10,5 @@ export const DISABLED_OPACITY = 0.4;
 
 export const CARD_SHADOW = '0 1px 2px rgba(0, 0, 0, 0.12)';
 
-/** Below these window sizes, screens use their compact layout. */
-export const COMPACT_WIDTH = 360;
-export const COMPACT_HEIGHT = 720;
-
 /** Excludes the bottom safe-area inset. */
 export const TAB_BAR_HEIGHT = 58;

@@ -1,8 +1,9 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Tone} from '../../theme/colors';
-import {COMPACT_HEIGHT, SPACING} from '../../theme/metrics';
+import {SPACING} from '../../theme/metrics';
+import {useCompactLayout} from '../../theme/useCompactLayout';
 import {AppText} from '../AppText';
 import type {IconName} from '../Icon';
 import {IconCircle} from '../IconCircle';
@@ -22,10 +23,10 @@ export function EmptyState({
   message,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const {isShort} = useCompactLayout();
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <IconCircle icon={icon} tone={tone} size={isCompact ? 56 : 88} />
+    <View style={[styles.container, isShort && styles.compact]}>
+      <IconCircle icon={icon} tone={tone} size={isShort ? 56 : 88} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -46,7 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 32,
   },
-  compact: {gap: SPACING.md, paddingVertical: SPACING.md},
+  compact: {gap: SPACING.md, paddingVertical: SPACING.xl},
   text: {gap: SPACING.xs, maxWidth: 300},
   actions: {gap: SPACING.xs, minWidth: 196},
 });

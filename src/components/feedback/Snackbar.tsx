@@ -1,6 +1,6 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {makeStyles} from '@rneui/themed';
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import {View} from 'react-native';
 
 import {
@@ -22,17 +22,14 @@ export function Snackbar({position}: SnackbarProps) {
   const styles = useStyles();
   const message = useSnackbarMessage();
   const showSnackbar = useShowSnackbar();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const showsAction = isFocused && message?.action !== undefined;
 
   // An action must not follow the user to a screen that it does not concern.
-  useEffect(
-    () =>
-      showsAction
-        ? navigation.addListener('blur', () => showSnackbar(null))
-        : undefined,
-    [showsAction, navigation, showSnackbar],
+  useFocusEffect(
+    useCallback(
+      () => () => showSnackbar(current => (current?.action ? null : current)),
+      [showSnackbar],
+    ),
   );
 
   if (!message || !isFocused) {

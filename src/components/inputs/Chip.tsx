@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ViewProps} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {usePalette} from '../../theme/appTheme';
@@ -8,6 +8,7 @@ import {
   SPACING,
   TRANSITION_DURATION_MS,
 } from '../../theme/metrics';
+import {useCompactLayout} from '../../theme/useCompactLayout';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from './Touchable';
@@ -24,6 +25,7 @@ interface ChipProps {
   /** Shares the row's width with its siblings. */
   stretch?: boolean;
   trailingIcon?: IconName;
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function Chip({
@@ -35,8 +37,10 @@ export function Chip({
   outlined,
   stretch,
   trailingIcon,
+  onLayout,
 }: ChipProps) {
   const palette = usePalette();
+  const {isNarrow} = useCompactLayout();
   const unselectedFill = outlined ? palette.card : palette.chip;
   const fillColor = isSelected ? palette.primary : unselectedFill;
   const borderColor = outlined && !isSelected ? palette.outline : fillColor;
@@ -53,6 +57,7 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.touchTarget, stretch && styles.stretchedTarget]}>
       <Animated.View
         style={[styles.chip, stretch && styles.stretchedChip, colorStyle]}>
@@ -61,7 +66,7 @@ export function Chip({
           color={contentColor}
           numberOfLines={1}
           fixedSize
-          style={styles.label}>
+          style={[styles.label, isNarrow && styles.narrowLabel]}>
           {label}
         </AppText>
         {trailingIcon && (
@@ -92,4 +97,5 @@ const styles = StyleSheet.create({
   },
   stretchedChip: {paddingHorizontal: SPACING.xs},
   label: {flexShrink: 1},
+  narrowLabel: {fontSize: 13},
 });

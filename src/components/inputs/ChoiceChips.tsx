@@ -1,17 +1,21 @@
+import {useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+
+import {MIN_TOUCH_SIZE} from '../../theme/metrics';
 import {Chip} from './Chip';
 import {ChipRow} from './ChipRow';
 
 interface ChoiceChipsProps<Value> {
   label: string;
   options: readonly {value: Value; label: string; accessibleName?: string}[];
-  selectedValue: Value | null;
+  selectedValue: Value;
   onSelect: (value: Value) => void;
   outlined?: boolean;
   stretch?: boolean;
   wraps?: boolean;
 }
 
-/** A single-choice group of chips. */
+/** A single-choice group of chips that keeps the selected one in view. */
 export function ChoiceChips<Value extends string | number>({
   label,
   options,
@@ -21,8 +25,21 @@ export function ChoiceChips<Value extends string | number>({
   stretch,
   wraps,
 }: ChoiceChipsProps<Value>) {
+  const [scrollOffsets, setScrollOffsets] = useState<
+    Partial<Record<Value, number>>
+  >({});
+
+  function storeScrollOffset(value: Value, event: LayoutChangeEvent) {
+    // Part of the previous chip stays visible.
+    const offset = Math.max(0, event.nativeEvent.layout.x - MIN_TOUCH_SIZE);
+    setScrollOffsets(current => ({...current, [value]: offset}));
+  }
+
   return (
-    <ChipRow radioGroupLabel={label} wraps={wraps}>
+    <ChipRow
+      radioGroupLabel={label}
+      wraps={wraps}
+      scrollOffset={scrollOffsets[selectedValue]}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -31,6 +48,7 @@ export function ChoiceChips<Value extends string | number>({
           accessibleName={option.accessibleName}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
+          onLayout={event => storeScrollOffset(option.value, event)}
           outlined={outlined}
           stretch={stretch}
         />

@@ -51,7 +51,7 @@ export function LabeledSwitch({
       onPress={() => onChange(!value)}
       style={styles.touchTarget}>
       {caption !== undefined && (
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" fixedSize>
           {caption}
         </AppText>
       )}

@@ -35,7 +35,6 @@ export function MoneyField({
       <TextField
         inputMode="decimal"
         placeholder="₱"
-        selectTextOnFocus
         value={value}
         error={errorState.errors[name]}
         onChangeText={onChangeText}

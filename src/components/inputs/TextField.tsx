@@ -8,9 +8,11 @@ import {AppText} from '../AppText';
 import {InlineError} from '../feedback/InlineError';
 import {BareInput, type BareInputProps} from './BareInput';
 
+// With selectTextOnFocus, Android also selects at the next layout, which can
+// follow the first keystroke, so the second keystroke would replace it.
 export interface TextFieldProps extends Omit<
   BareInputProps,
-  'style' | 'onFocus' | 'onBlur'
+  'style' | 'onFocus' | 'onBlur' | 'selectTextOnFocus'
 > {
   /** The accessible name. */
   label: string;

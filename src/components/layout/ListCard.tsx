@@ -16,7 +16,7 @@ export function ListCard({children}: PropsWithChildren) {
     <Card style={styles.card}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider width={1} />}
+          {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}

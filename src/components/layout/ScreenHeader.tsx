@@ -9,6 +9,8 @@ import {SPACING} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {IconButton} from '../inputs/IconButton';
 
+const MAX_FULL_SIZE_LENGTH = 30;
+
 interface ScreenHeaderProps {
   /** Omit it to give `actions` the whole bar. */
   title?: string;
@@ -39,7 +41,7 @@ export function ScreenHeader({
         {title !== undefined && (
           <AppText
             role="heading"
-            variant="title"
+            variant={title.length > MAX_FULL_SIZE_LENGTH ? 'strong' : 'title'}
             color="onPrimary"
             numberOfLines={2}
             fixedSize

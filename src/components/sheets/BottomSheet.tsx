@@ -1,6 +1,6 @@
 import {makeStyles} from '@rneui/themed';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -52,14 +52,7 @@ export function BottomSheet({
       backdropOpacity={0.55}
       animationInTiming={durationMs}
       backdropTransitionInTiming={durationMs}
-      customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
-      }
+      customBackdrop={<View style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onModalShow={onShow}
       style={styles.modal}>
@@ -67,6 +60,12 @@ export function BottomSheet({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, {paddingTop: insets.top + SPACING.sm}]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, {paddingBottom: insets.bottom + SPACING.md}]}>
@@ -92,7 +91,7 @@ export function BottomSheet({
 const useStyles = makeStyles(({colors}) => ({
   modal: {margin: 0},
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
-  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  container: {flex: 1, justifyContent: 'flex-end'},
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,

@@ -10,6 +10,7 @@ import {
   getReferenceSuffix,
 } from '../../domain/transactionText';
 import {SPACING} from '../../theme/metrics';
+import {useCompactLayout} from '../../theme/useCompactLayout';
 import {AppText} from '../AppText';
 import {IconCircle} from '../IconCircle';
 import {TX_TYPE_ICONS} from '../icons';
@@ -28,6 +29,7 @@ export function TransactionRow({
   match,
 }: TransactionRowProps) {
   const styles = useStyles();
+  const {isNarrow} = useCompactLayout();
   const {txType, amountCentavos, feeCentavos} = transaction;
   const isVoided = transaction.status === 'VOIDED';
   const referenceSuffix = getReferenceSuffix(transaction);
@@ -43,7 +45,7 @@ export function TransactionRow({
       }
       onPress={onPress}
       style={({pressed}) => [styles.row, pressed && onPress && styles.pressed]}>
-      <IconCircle {...TX_TYPE_ICONS[txType]} />
+      <IconCircle {...TX_TYPE_ICONS[txType]} size={isNarrow ? 28 : undefined} />
       <View style={styles.content}>
         <View style={styles.line}>
           <AppText variant="strong" numberOfLines={1} style={styles.title}>

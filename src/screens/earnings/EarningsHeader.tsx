@@ -68,7 +68,18 @@ export function EarningsHeader({
           }
           onPressTitle={() => setIsSheetOpen(true)}
         />
-        {earnings && renderTotal(earnings)}
+        {earnings ? (
+          renderTotal(earnings)
+        ) : (
+          <View aria-hidden style={styles.total}>
+            <AppText variant="display" color="onPrimary" fixedSize>
+              ₱ –
+            </AppText>
+            <AppText variant="caption" color="onPrimary" fixedSize>
+              Total fees
+            </AppText>
+          </View>
+        )}
       </View>
       {isSheetOpen && (
         <PeriodSheet
@@ -81,6 +92,6 @@ export function EarningsHeader({
 }
 
 const styles = StyleSheet.create({
-  content: {minHeight: 124, paddingHorizontal: SPACING.xs},
+  content: {paddingHorizontal: SPACING.xs},
   total: {alignItems: 'center', paddingBottom: SPACING.md},
 });

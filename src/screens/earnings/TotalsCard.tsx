@@ -35,7 +35,7 @@ export function TotalsCard({
   return (
     <Card style={styles.card}>
       {renderTotal('Transactions', groupDigits(totals.transactionCount))}
-      <Divider orientation="vertical" width={1} />
+      <Divider orientation="vertical" />
       {renderTotal('Amount handled', formatCentavos(totals.amountCentavos))}
     </Card>
   );

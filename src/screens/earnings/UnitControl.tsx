@@ -63,6 +63,7 @@ const useStyles = makeStyles(({colors}) => ({
   segment: {
     width: 68,
     height: 32,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.chip,

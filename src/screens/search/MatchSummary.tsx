@@ -8,7 +8,7 @@ import type {Totals} from '../../domain/totals';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {SPACING} from '../../theme/metrics';
 
-/** `children` are rendered beside the totals. */
+/** `children` are rendered beside the count. */
 export function MatchSummary({
   totals,
   children,
@@ -18,32 +18,28 @@ export function MatchSummary({
     : undefined;
   useAnnouncement(countText);
   return (
-    <View style={styles.row}>
-      <View style={styles.totals}>
-        {totals && (
-          <>
-            <AppText variant="strong">{countText}</AppText>
-            <AppText
-              variant="caption"
-              color="secondaryText">{`${formatCentavos(totals.amountCentavos)} handled`}</AppText>
-            <AppText
-              variant="caption"
-              color="secondaryText">{`${formatCentavos(totals.feeCentavos)} fees`}</AppText>
-          </>
-        )}
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        <AppText variant="strong" fixedSize style={styles.count}>
+          {countText}
+        </AppText>
+        {children}
       </View>
-      {children}
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        fixedSize
+        style={styles.totals}>
+        {totals &&
+          `${formatCentavos(totals.amountCentavos)} handled · ${formatCentavos(totals.feeCentavos)} fees`}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.xs,
-  },
-  totals: {flexGrow: 1, flexBasis: 150, minHeight: 57},
+  summary: {paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  count: {flex: 1},
+  totals: {minHeight: 18, marginTop: -10, pointerEvents: 'none'},
 });

@@ -36,16 +36,18 @@ export function TransferRow({
       style={styles.row}>
       <IconCircle {...TRANSFER_KIND_DISPLAYS[getTransferKind(transfer)].icon} />
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={3}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="strong" tabular>
+            {amount}
+          </AppText>
+        </View>
         <AppText variant="caption" color="secondaryText" numberOfLines={2}>
           {details.join(' · ')}
         </AppText>
       </View>
-      <AppText variant="strong" tabular>
-        {amount}
-      </AppText>
     </Touchable>
   );
 }
@@ -58,4 +60,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   text: {flex: 1},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  title: {flexGrow: 1, flexBasis: 120},
 });

@@ -45,7 +45,6 @@ export function PercentInputs({form}: {form: FeeRuleForm}) {
             label="Custom percent"
             inputMode="decimal"
             placeholder="0 to 20"
-            selectTextOnFocus
             value={draft.percentText}
             error={errorState.errors.percentText}
             onChangeText={percentText => changeDraft({percentText})}

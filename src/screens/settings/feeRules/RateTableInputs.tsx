@@ -103,7 +103,7 @@ export function RateTableInputs({form}: {form: FeeRuleForm}) {
           />
         </View>
       </View>
-      <Divider width={1} />
+      <Divider />
       <AppText variant="label" color="secondaryText">
         {formatStepTitle(tiers)}
       </AppText>

@@ -17,11 +17,13 @@ import {useBalances} from '../../../hooks/useBalances';
 import {usePalette} from '../../../theme/appTheme';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/metrics';
 import {FONTS} from '../../../theme/typography';
+import {useCompactLayout} from '../../../theme/useCompactLayout';
 import type {TransactionFormState} from './useTransactionForm';
 
 /** Says what to collect or give, and warns if an account has too little. */
 export function CashInstruction({form}: {form: TransactionFormState}) {
   const {draft, context} = form;
+  const {isNarrow} = useCompactLayout();
   const palette = usePalette();
   const {data: balances = []} = useBalances();
   const amounts = resolveDraftAmounts(draft, context, Date.now());
@@ -39,63 +41,76 @@ export function CashInstruction({form}: {form: TransactionFormState}) {
   useAnnouncement(warning);
 
   return (
-    <View style={[styles.row, {backgroundColor: palette[`${tone}Tint`]}]}>
-      <View style={styles.text}>
+    <View style={[styles.container, {backgroundColor: palette[`${tone}Tint`]}]}>
+      {warning !== undefined && (
+        <View style={styles.warning}>
+          <Icon name="warning" color={tone} size={14} />
+          <AppText
+            role="alert"
+            variant="caption"
+            color={tone}
+            style={styles.warningText}>
+            {warning}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.row}>
         <AppText
           variant="control"
           color={tone}
-          style={amounts ? styles.instruction : styles.prompt}>
-          {amounts ? formatCashInstruction(amounts) : prompt}
+          style={[styles.text, amounts && styles.instruction]}>
+          {amounts
+            ? formatCashInstruction(amounts).replace(', ', ',\n')
+            : prompt}
         </AppText>
-        {warning !== undefined && (
-          <AppText role="alert" variant="caption" color={tone}>
-            {warning}
-          </AppText>
+        {canDeductFee(draft.txType) && (
+          <Touchable
+            aria-label={FEE_HANDLING_LABELS[feeHandling]}
+            accessibilityHint="Switches between fee on top and fee deducted"
+            onPress={() =>
+              form.changeDraft({
+                feeHandling: feeHandling === 'ADDED' ? 'DEDUCTED' : 'ADDED',
+              })
+            }
+            style={styles.toggle}>
+            <AppText
+              variant="label"
+              color={tone}
+              fixedSize
+              align="right"
+              style={[
+                styles.toggleLabel,
+                isNarrow && styles.narrowToggleLabel,
+              ]}>
+              {FEE_HANDLING_LABELS[feeHandling]}
+            </AppText>
+            <Icon name="unfold-more" color={tone} size={16} />
+          </Touchable>
         )}
       </View>
-      {canDeductFee(draft.txType) && (
-        <Touchable
-          aria-label={FEE_HANDLING_LABELS[feeHandling]}
-          accessibilityHint="Switches between fee on top and fee deducted"
-          onPress={() =>
-            form.changeDraft({
-              feeHandling: feeHandling === 'ADDED' ? 'DEDUCTED' : 'ADDED',
-            })
-          }
-          style={styles.toggle}>
-          <AppText
-            variant="label"
-            color={tone}
-            fixedSize
-            style={styles.toggleLabel}>
-            {FEE_HANDLING_LABELS[feeHandling]}
-          </AppText>
-          <Icon name="unfold-more" color={tone} size={16} />
-        </Touchable>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    borderRadius: RADIUS.button,
-  },
-  text: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingLeft: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
-  instruction: {fontFamily: FONTS.semiBold},
-  prompt: {fontFamily: FONTS.regular},
-  toggle: {
+  container: {paddingLeft: SPACING.md, borderRadius: RADIUS.button},
+  warning: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.sm,
+    gap: SPACING.xs,
+    paddingTop: 6,
+    marginBottom: -6,
   },
+  warningText: {flex: 1},
+  row: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row'},
+  text: {
+    flex: 1,
+    alignSelf: 'center',
+    paddingVertical: SPACING.xs,
+    fontFamily: FONTS.regular,
+  },
+  instruction: {fontFamily: FONTS.semiBold},
+  toggle: {flexDirection: 'row', alignItems: 'center', paddingRight: 6},
   toggleLabel: {fontSize: 12},
+  narrowToggleLabel: {maxWidth: 70},
 });

@@ -1,0 +1,12 @@
+import {useWindowDimensions} from 'react-native';
+
+const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_HEIGHT = 720;
+
+export function useCompactLayout(): {isNarrow: boolean; isShort: boolean} {
+  const {width, height} = useWindowDimensions();
+  return {
+    isNarrow: width < MIN_REGULAR_WIDTH,
+    isShort: height < MIN_REGULAR_HEIGHT,
+  };
+}
