@@ -8,7 +8,7 @@ import {ChipRow} from './ChipRow';
 interface ChoiceChipsProps<Value> {
   label: string;
   options: readonly {value: Value; label: string; accessibleName?: string}[];
-  selectedValue: Value;
+  selectedValue: Value | null;
   onSelect: (value: Value) => void;
   outlined?: boolean;
   stretch?: boolean;
@@ -39,7 +39,7 @@ export function ChoiceChips<Value extends string | number>({
     <ChipRow
       radioGroupLabel={label}
       wraps={wraps}
-      scrollOffset={scrollOffsets[selectedValue]}>
+      scrollOffset={selectedValue === null ? 0 : scrollOffsets[selectedValue]}>
       {options.map(option => (
         <Chip
           key={option.value}
