@@ -1,3 +1,4 @@
+import {BACKUP_SCENARIOS} from './backupScenarios';
 import {BALANCE_SCENARIOS} from './balanceScenarios';
 import {ENTRY_SCENARIOS} from './entryScenarios';
 import {FAILURE_SCENARIOS} from './failureScenarios';
@@ -10,6 +11,7 @@ export const SCENARIOS = [
   ...REPORT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...BALANCE_SCENARIOS,
+  ...BACKUP_SCENARIOS,
   ...FAILURE_SCENARIOS,
   ...LONGEST_CONTENT_SCENARIOS,
 ];

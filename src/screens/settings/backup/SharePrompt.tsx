@@ -15,7 +15,7 @@ export function SharePrompt({onConfirm}: {onConfirm: () => void}) {
       <View style={styles.text}>
         <AppText variant="strong">{QUESTION}</AppText>
         <AppText variant="caption" color="secondaryText">
-          It counts as your last backup once you confirm.
+          Confirm so that it counts.
         </AppText>
       </View>
       <AppButton label="I sent it" onPress={onConfirm} />
