@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
   keepPreviousData,
+  type QueryClient,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -99,17 +100,26 @@ function useWriteMutation<Variables, Result>(
   });
 }
 
+async function invalidateRecords(queryClient: QueryClient): Promise<void> {
+  const queryKey = [RECORDS_KEY];
+  // Invalidation does not restart the fetch of an unfocused screen, which would
+  // mark the pages that it read before the write as fresh.
+  await queryClient.cancelQueries({queryKey, type: 'inactive'});
+  // Not awaited: the mutation completes at COMMIT, before the refetches.
+  queryClient.invalidateQueries({queryKey});
+}
+
 /** Runs `writeData` in one SQL transaction and invalidates the records. */
 export function useRecordsMutation<Variables = void, Result = void>(
   writeData: WriteData<Variables, Result>,
   options?: MutationOptions,
 ) {
   const queryClient = useQueryClient();
-  function invalidateRecords() {
-    // Not awaited: the mutation completes at COMMIT, before the refetches.
-    queryClient.invalidateQueries({queryKey: [RECORDS_KEY]});
-  }
-  return useWriteMutation(writeData, invalidateRecords, options);
+  return useWriteMutation(
+    writeData,
+    () => invalidateRecords(queryClient),
+    options,
+  );
 }
 
 /** Like `useRecordsMutation`, and completes once `useSettings` is current. */
@@ -125,6 +135,6 @@ export function useInvalidateAll(): () => Promise<void> {
   const queryClient = useQueryClient();
   return async () => {
     await queryClient.invalidateQueries({queryKey: [SETTINGS_KEY]});
-    queryClient.invalidateQueries({queryKey: [RECORDS_KEY]});
+    await invalidateRecords(queryClient);
   };
 }
