@@ -24,16 +24,17 @@ export function usePeriodSelection() {
     selectedMs: null,
     chartEndMs: null,
   });
-  const selectedMs = state.selectedMs ?? todayMs;
-  const chartEndMs = state.chartEndMs ?? todayMs;
+  // The device clock can move back to before the selection.
+  const selectedMs = Math.min(state.selectedMs ?? todayMs, todayMs);
   const period = getPeriodRange(state.unit, selectedMs);
+  const chartEndMs = getChartEnd();
 
   /** The chart moves only if it does not contain the selected period. */
-  function getNextChartEnd(unit: PeriodUnit, instantMs: number) {
-    if (unit === state.unit && isInChart(unit, chartEndMs, instantMs)) {
+  function getChartEnd() {
+    if (isInChart(state.unit, state.chartEndMs ?? todayMs, selectedMs)) {
       return state.chartEndMs;
     }
-    return isInChart(unit, todayMs, instantMs) ? null : instantMs;
+    return isInChart(state.unit, todayMs, selectedMs) ? null : selectedMs;
   }
 
   function selectPeriod(unit: PeriodUnit, instantMs: number) {
@@ -41,7 +42,7 @@ export function usePeriodSelection() {
     setState({
       unit,
       selectedMs: isCurrent ? null : instantMs,
-      chartEndMs: getNextChartEnd(unit, instantMs),
+      chartEndMs: unit === state.unit ? chartEndMs : null,
     });
   }
 
@@ -49,7 +50,7 @@ export function usePeriodSelection() {
     unit: state.unit,
     period,
     isCurrentPeriod: containsInstant(period, todayMs),
-    chartEndMs,
+    chartEndMs: chartEndMs ?? todayMs,
     selectInstant: (instantMs: number) => selectPeriod(state.unit, instantMs),
     selectUnit: (unit: PeriodUnit) => selectPeriod(unit, selectedMs),
   };
