@@ -38,14 +38,19 @@ export function useSearchFilters(query: string, params: RootRoutes['Search']) {
   const today = useToday();
   const [selections, setSelections] = useState(getInitialSelections(params));
 
-  const filter = useMemo((): TransactionFilter => {
-    const {dates, ...otherSelections} = selections;
-    return {
-      ...otherSelections,
+  const {dates, walletIds, txTypes, includeVoided} = selections;
+  const {startMs, endMs} = resolveDateSelection(dates, today);
+  // A new object resets the scroll position, so it depends only on the values.
+  const filter = useMemo(
+    (): TransactionFilter => ({
       query,
-      range: resolveDateSelection(dates, today),
-    };
-  }, [selections, query, today]);
+      range: {startMs, endMs},
+      walletIds,
+      txTypes,
+      includeVoided,
+    }),
+    [query, startMs, endMs, walletIds, txTypes, includeVoided],
+  );
 
   return {
     filter,
