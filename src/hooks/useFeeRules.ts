@@ -31,7 +31,14 @@ export function useRecalculation(rule: FeeRule, range: TimeRange) {
     session => previewRecalculation(session, rule, range),
     {
       enabled: mutation.isIdle || mutation.isError,
+      // `range` can advance at midnight while the mutation is pending.
+      keepsPreviousData: true,
     },
   );
-  return {previewQuery, mutation, changedCount};
+  // During a fetch, `data` describes other dates or older records.
+  const preview =
+    previewQuery.isSuccess && !previewQuery.isFetching
+      ? previewQuery.data
+      : null;
+  return {preview, previewQuery, mutation, changedCount};
 }

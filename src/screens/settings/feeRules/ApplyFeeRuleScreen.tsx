@@ -42,11 +42,11 @@ export function ApplyFeeRuleScreen({
   const {runAction, error} = useExclusiveAction();
   const [dates, setDates] = useState<DateSelection>({kind: 'TODAY'});
   const rule = getFeeRule(feeRules, walletId, txType);
-  const {previewQuery, mutation, changedCount} = useRecalculation(
+  const {preview, previewQuery, mutation, changedCount} = useRecalculation(
     rule,
     resolveDateSelection(dates, today),
   );
-  const expectedCount = previewQuery.data?.changedCount ?? 0;
+  const expectedCount = preview?.changedCount ?? 0;
   const resultText =
     mutation.data && `${groupDigits(mutation.data.changedCount)} updated`;
 
@@ -116,8 +116,8 @@ export function ApplyFeeRuleScreen({
             disabled={mutation.isPending}
           />
         </ListCard>
-        {previewQuery.isSuccess ? (
-          <RecalculationPreview summary={previewQuery.data} />
+        {preview ? (
+          <RecalculationPreview summary={preview} />
         ) : (
           <QueryFallback query={previewQuery} />
         )}
