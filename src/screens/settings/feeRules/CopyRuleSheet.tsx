@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
+import {SaveErrorNotice} from '../../../components/feedback/SaveErrorNotice';
 import {AppButton} from '../../../components/inputs/AppButton';
 import {Chip} from '../../../components/inputs/Chip';
 import {ChipRow} from '../../../components/inputs/ChipRow';
@@ -14,12 +15,14 @@ import type {Wallet} from '../../../domain/wallet';
 
 interface CopyRuleSheetProps {
   sourceRule: FeeRule;
+  saveError: unknown;
   onCopy: (targets: FeeRule[]) => void;
   onClose: () => void;
 }
 
 export function CopyRuleSheet({
   sourceRule,
+  saveError,
   onCopy,
   onClose,
 }: CopyRuleSheetProps) {
@@ -55,13 +58,16 @@ export function CopyRuleSheet({
       title="Copy this fee rule to"
       onClose={onClose}
       footer={
-        <AppButton
-          label="Save and copy"
-          disabled={targetIds.length === 0}
-          onPress={() =>
-            onCopy(feeRules.filter(({id}) => targetIds.includes(id)))
-          }
-        />
+        <>
+          <SaveErrorNotice error={saveError} />
+          <AppButton
+            label="Save and copy"
+            disabled={targetIds.length === 0}
+            onPress={() =>
+              onCopy(feeRules.filter(({id}) => targetIds.includes(id)))
+            }
+          />
+        </>
       }>
       <AppText color="secondaryText">
         The fee rules you pick are replaced.

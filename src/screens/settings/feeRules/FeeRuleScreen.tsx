@@ -48,12 +48,12 @@ export function FeeRuleScreen({
   }
 
   function saveAndCopy(targets: FeeRule[]) {
-    setIsCopying(false);
-    form.saveRules(targets, () =>
+    form.saveRules(targets, () => {
+      setIsCopying(false);
       showSnackbar({
         text: `Saved and copied to ${formatCount(targets.length, 'fee rule')}`,
-      }),
-    );
+      });
+    });
   }
 
   function saveAndApply() {
@@ -65,7 +65,7 @@ export function FeeRuleScreen({
       header={`${getAccountName(walletId, wallets)} · ${TX_TYPE_LABELS[txType]} fee`}
       footer={
         <>
-          <SaveErrorNotice error={form.saveError} />
+          {!isCopying && <SaveErrorNotice error={form.saveError} />}
           <AppButton label="Save" onPress={saveAndClose} />
         </>
       }>
@@ -100,6 +100,7 @@ export function FeeRuleScreen({
       {isCopying && (
         <CopyRuleSheet
           sourceRule={rule}
+          saveError={form.saveError}
           onCopy={saveAndCopy}
           onClose={() => setIsCopying(false)}
         />
