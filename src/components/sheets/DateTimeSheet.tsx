@@ -36,6 +36,7 @@ export function DateTimeSheet({
   const today = useToday();
   const [initialMs] = useState(() => instantMs ?? Date.now());
   const [pickedMs, setPickedMs] = useState(initialMs);
+  const [hasPicked, setHasPicked] = useState(false);
   const [monthMs, setMonthMs] = useState(initialMs);
   const [isPickingTime, setIsPickingTime] = useState(false);
   const [error, setError] = useState<string>();
@@ -47,6 +48,7 @@ export function DateTimeSheet({
     setPickedMs(
       picked.isSame(initialMs, 'minute') ? initialMs : picked.valueOf(),
     );
+    setHasPicked(true);
     setError(undefined);
   }
 
@@ -56,7 +58,7 @@ export function DateTimeSheet({
   }
 
   function submitPickedInstant() {
-    if (pickedMs === initialMs) {
+    if (!hasPicked || pickedMs === instantMs) {
       onClose();
       return;
     }
