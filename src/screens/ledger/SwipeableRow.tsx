@@ -44,6 +44,12 @@ export const SwipeableRow = memo(
       }
     }, [swipedId, isSwiped]);
 
+    // Also runs on a touch, which reaches only a closed row, because a
+    // cancelled swipe emits no close event.
+    function clearSwipe() {
+      setSwipedId(null);
+    }
+
     function runAction({handler}: (typeof ACTIONS)[number]) {
       swipeableRef.current?.close();
       handlers.current[handler](transaction);
@@ -78,16 +84,18 @@ export const SwipeableRow = memo(
           handlers.current.registerSwipe(swipeableRef.current);
           setSwipedId(transaction.id);
         }}
-        onSwipeableClose={() => setSwipedId(null)}>
-        <TransactionRow
-          transaction={transaction}
-          // Swipeable closes an open row on a tap.
-          onPress={
-            isSwiped
-              ? undefined
-              : () => handlers.current.openDetail(transaction)
-          }
-        />
+        onSwipeableClose={clearSwipe}>
+        <View onTouchStart={clearSwipe}>
+          <TransactionRow
+            transaction={transaction}
+            // Swipeable closes an open row on a tap.
+            onPress={
+              isSwiped
+                ? undefined
+                : () => handlers.current.openDetail(transaction)
+            }
+          />
+        </View>
       </Swipeable>
     );
   },
