@@ -24,5 +24,10 @@ export function useExclusiveAction() {
     }
   }
 
-  return {runAction, error, isRunning: () => isRunningRef.current};
+  return {
+    runAction,
+    error,
+    clearError: () => setError(null),
+    isRunning: () => isRunningRef.current,
+  };
 }

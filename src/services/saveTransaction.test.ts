@@ -44,6 +44,20 @@ describe('saveTransaction', () => {
     expect(await ledger.listTransactions()).toMatchObject([{notes: 'Suki'}]);
   });
 
+  it.each([
+    [true, 'VOIDED'],
+    [false, 'ACTIVE'],
+  ])(
+    'with keepsStoredStatus %s updates a voided row to %s',
+    async (keepsStoredStatus, status) => {
+      await ledger.addTransactions({...transaction, status: 'VOIDED'});
+
+      await runSave({keepsStoredStatus});
+
+      expect(await ledger.listTransactions()).toMatchObject([{status}]);
+    },
+  );
+
   it('returns a duplicate and writes nothing', async () => {
     const [duplicate] = await ledger.addTransactions({referenceNo: 'X9'});
 

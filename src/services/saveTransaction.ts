@@ -14,6 +14,8 @@ export interface SaveRequest {
   allowsDuplicate: boolean;
   /** True if the transaction comes from the Add tab, whose draft is stored. */
   deletesDraft?: boolean;
+  /** True for an edit, because a Void can commit after the form opened. */
+  keepsStoredStatus?: boolean;
 }
 
 export type SaveResult =
@@ -22,7 +24,7 @@ export type SaveResult =
 /** Inserts the transaction, or updates the one that has its id. */
 export async function saveTransaction(
   session: SqlSession,
-  {transaction, allowsDuplicate, deletesDraft}: SaveRequest,
+  {transaction, allowsDuplicate, deletesDraft, keepsStoredStatus}: SaveRequest,
 ): Promise<SaveResult> {
   const duplicate = allowsDuplicate
     ? null
@@ -30,8 +32,10 @@ export async function saveTransaction(
   if (duplicate) {
     return {status: 'duplicate', duplicate};
   }
-  if (await findTransaction(session, transaction.id)) {
-    await updateTransaction(session, transaction.id, transaction);
+  const storedTransaction = await findTransaction(session, transaction.id);
+  if (storedTransaction) {
+    const {status} = keepsStoredStatus ? storedTransaction : transaction;
+    await updateTransaction(session, transaction.id, {...transaction, status});
   } else {
     await insertTransactions(session, [transaction]);
   }

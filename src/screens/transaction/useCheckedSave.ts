@@ -4,11 +4,14 @@ import {Keyboard} from 'react-native';
 import type {Transaction} from '../../domain/transaction';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useSaveTransaction} from '../../hooks/useTransactions';
+import type {SaveRequest} from '../../services/saveTransaction';
 
-interface SaveOptions {
+interface SaveOptions extends Pick<
+  SaveRequest,
+  'deletesDraft' | 'keepsStoredStatus'
+> {
   /** Called for each attempt, so that "Save anyway" takes the current time. */
   getTransaction: () => Transaction | null;
-  deletesDraft?: boolean;
   onSaved: (transaction: Transaction) => void;
 }
 
@@ -23,7 +26,7 @@ export type CheckedSave = ReturnType<typeof useCheckedSave>;
 /** Saves a transaction, asking first if its reference is a duplicate. */
 export function useCheckedSave() {
   const {mutateAsync} = useSaveTransaction();
-  const {runAction, error} = useExclusiveAction();
+  const {runAction, error, clearError} = useExclusiveAction();
   const [duplicatePrompt, setDuplicatePrompt] =
     useState<DuplicatePrompt | null>(null);
 
@@ -38,6 +41,7 @@ export function useCheckedSave() {
         transaction,
         allowsDuplicate,
         deletesDraft: options.deletesDraft,
+        keepsStoredStatus: options.keepsStoredStatus,
       });
       if (result.status === 'saved') {
         options.onSaved(transaction);
@@ -52,5 +56,5 @@ export function useCheckedSave() {
     });
   }
 
-  return {saveTransaction, duplicatePrompt, error};
+  return {saveTransaction, duplicatePrompt, error, clearError};
 }

@@ -35,6 +35,7 @@ export function GuardedTransactionForm({
   function saveDraft() {
     checkedSave.saveTransaction({
       getTransaction: form.validateDraft,
+      keepsStoredStatus: true,
       onSaved: transaction => {
         showSnackbar({text: `${summarizeTransaction(transaction)} saved`});
         guard.closeScreen();
