@@ -1,8 +1,8 @@
 import {
   buildDraft,
   buildDraftContext,
-  buildFieldSettings,
   type DraftOverrides,
+  GCASH_ID,
   INACTIVE_WALLET_ID,
   MAYA_ID,
 } from '../../test/logging/draftBuilders';
@@ -32,7 +32,9 @@ describe('createRepeatDraft', () => {
   });
 
   it('copies only the wallet, type, amount, fee handling and customer', () => {
-    expect(createRepeatDraft(source, buildFieldSettings())).toEqual({
+    const {settings} = buildDraftContext();
+
+    expect(createRepeatDraft(source, settings, GCASH_ID)).toEqual({
       id: expect.not.stringContaining(source.id),
       occurredAt: null,
       walletId: MAYA_ID,
@@ -53,9 +55,11 @@ describe('createRepeatDraft', () => {
   });
 
   it('omits a hidden customer field', () => {
-    const fieldSettings = buildFieldSettings({hiddenFields: ['SENDER']});
+    const {settings} = buildDraftContext({hiddenFields: ['SENDER']});
 
-    expect(createRepeatDraft(source, fieldSettings).fieldTexts.SENDER).toBe('');
+    const {fieldTexts} = createRepeatDraft(source, settings, GCASH_ID);
+
+    expect(fieldTexts.SENDER).toBe('');
   });
 });
 

@@ -1,8 +1,4 @@
-import {
-  type FieldSetting,
-  isFieldVisible,
-  type OptionalField,
-} from './fieldSetting';
+import {isFieldVisible, type OptionalField} from './fieldSetting';
 import {formatPhoneNumber} from './identifiers';
 import {formatKeypadText} from './keypad';
 import {createRecordId} from './recordMetadata';
@@ -90,13 +86,19 @@ export function createEditDraft(transaction: Transaction): TransactionDraft {
 const CUSTOMER_FIELDS = ['SENDER', 'RECIPIENT', 'CUSTOMER_NAME'] as const;
 export type CustomerFieldName = (typeof CUSTOMER_FIELDS)[number];
 
-/** Copies what a repeat customer asks for again. The fee is automatic. */
+/**
+ * Copies what a repeat customer asks for again. The fee is automatic, and
+ * `fallbackWalletId` replaces an inactive wallet.
+ */
 export function createRepeatDraft(
   source: Transaction,
-  fieldSettings: readonly FieldSetting[],
+  {wallets, fieldSettings}: DraftContext['settings'],
+  fallbackWalletId: string,
 ): TransactionDraft {
   const sourceDraft = createEditDraft(source);
-  const draft = createBlankDraft(source.walletId, source.txType);
+  const wallet = wallets.find(({id}) => id === source.walletId);
+  const walletId = wallet?.active ? wallet.id : fallbackWalletId;
+  const draft = createBlankDraft(walletId, source.txType);
   for (const field of CUSTOMER_FIELDS) {
     if (isFieldVisible(fieldSettings, field)) {
       draft.fieldTexts[field] = sourceDraft.fieldTexts[field];

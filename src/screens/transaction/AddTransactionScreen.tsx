@@ -42,8 +42,8 @@ function AddTransactionForm({
   const showSnackbar = useShowSnackbar();
   const checkedSave = useCheckedSave();
   const form = useTransactionForm(initialDraft, {original: null});
-  const {draft, updateDraft, resetForm, returnToTop} = form;
-  const {fieldSettings} = form.context.settings;
+  const {draft, resetForm} = form;
+  const {settings} = form.context;
   const {txType: shortcutType, repeatSource} = route.params ?? {};
   const isBlank = isDraftBlank(draft);
 
@@ -51,22 +51,22 @@ function AddTransactionForm({
 
   useLayoutEffect(() => {
     if (shortcutType) {
-      updateDraft(current => changeDraftType(current, shortcutType));
-      returnToTop();
+      resetForm(current => changeDraftType(current, shortcutType));
       navigation.replaceParams({});
     }
-  }, [shortcutType, updateDraft, returnToTop, navigation]);
+  }, [shortcutType, resetForm, navigation]);
 
   // A repeat waits until the draft is blank; the sheet below offers to clear it.
   useLayoutEffect(() => {
     if (repeatSource && isBlank) {
-      resetForm(createRepeatDraft(repeatSource, fieldSettings));
+      resetForm(createRepeatDraft(repeatSource, settings, draft.walletId));
       navigation.replaceParams({});
     }
-  }, [repeatSource, isBlank, fieldSettings, resetForm, navigation]);
+  }, [repeatSource, isBlank, settings, draft.walletId, resetForm, navigation]);
 
   function startBlankDraft() {
     resetForm(createBlankDraft(draft.walletId, draft.txType));
+    checkedSave.clearError();
   }
 
   function clearDraft() {

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {type SetStateAction, useCallback, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import type {ScrollRequest} from '../../../components/layout/ScrollAnchor';
@@ -72,7 +72,7 @@ export function useTransactionForm(
   }, [activateAmount]);
 
   const resetForm = useCallback(
-    (nextDraft: TransactionDraft) => {
+    (nextDraft: SetStateAction<TransactionDraft>) => {
       updateDraft(nextDraft);
       setShowsErrors(false);
       returnToTop();
@@ -94,6 +94,8 @@ export function useTransactionForm(
         return {...current, manualFeeText: applyKeypadKey(feeText, key)};
       });
       setIsFeeSelected(false);
+      // The keypad stays active while its input is scrolled out of view.
+      setScrollRequest({anchorName: 'TOP'});
     },
     [activeInput, isFeeSelected],
   );
@@ -104,6 +106,9 @@ export function useTransactionForm(
     if (!value) {
       setShowsErrors(true);
       const errorName = getFirstErrorName(errors);
+      if (errorName === 'AMOUNT') {
+        activateAmount();
+      }
       setScrollRequest({
         anchorName: OPTIONAL_FIELDS.find(field => field === errorName) ?? 'TOP',
       });
