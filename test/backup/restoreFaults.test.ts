@@ -100,7 +100,6 @@ it('a full disk during staging changes nothing and is named', async () => {
 describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
   async function restoreOnFullDisk(ledger: TestLedger) {
     const backup = await stageContent(ledger, LARGE_BACKUP);
-    // Enough for the first batch of rows, but not for the second.
     await limitGrowth(ledger, 70);
     const failureText = await getFailureText(
       applyStagedBackup(getStorage(ledger), backup, mode),

@@ -1,7 +1,7 @@
 import {InvalidBackupError} from '../../domain/backupErrors';
 import {type ChunkReader, decodeUtf8} from '../fileChunks';
 
-export const MAX_RECORD_BYTE_COUNT = 64 * 1024;
+const MAX_RECORD_BYTE_COUNT = 64 * 1024;
 
 const UTF8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
 const WHITESPACE = ' \t\r\n';
