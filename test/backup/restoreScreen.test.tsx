@@ -255,6 +255,8 @@ describe('Undo last restore', () => {
         'This removes 2 transactions that you logged after the restore and 3 transactions that the restore added.',
       ),
     ).toBeOnTheScreen();
+    // The sheet's opening animation would update state after the test ends.
+    screen.unmount();
   });
 
   it('replaces the ledger with its earlier state', async () => {
