@@ -97,6 +97,7 @@ it('a save after paging refetches one Ledger page', async () => {
   const countQueries = startQueryCounter(ledger);
 
   await pressButtons('Save');
+  await screen.findByLabelText(/^Cash In of ₱750\.00,/);
   await screen.findByText('102 transactions');
 
   expect(countQueries('ledgerPage')).toBe(1);
