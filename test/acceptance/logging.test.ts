@@ -1,5 +1,3 @@
-import '../logging/disableActWarnings';
-
 import {screen} from '@testing-library/react-native';
 
 import {renderApp} from '../support/renderApp';

@@ -46,11 +46,3 @@ export async function closeDay(textsByAccountName: Record<string, string>) {
   await pressButtons('Save count');
   await screen.findByRole('button', {name: 'Done'});
 }
-
-export function failCommits({adapters}: TestLedger): void {
-  adapters.sqlite.setInterceptor(sql => {
-    if (sql === 'COMMIT') {
-      throw new Error('disk I/O error');
-    }
-  });
-}

@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {enterText, pressButtons, pressKeys} from '../support/userActions';
@@ -7,13 +8,9 @@ import {
   BALANCE_STRIP,
   closeDay,
   createCountedLedger,
-  failCommits,
   findBalanceStrip,
   NOON_MS,
 } from './balanceActions';
-import {disableActWarnings} from './disableActWarnings';
-
-beforeEach(disableActWarnings);
 
 const DRAWER_INPUT = 'You counted, Cash drawer';
 
@@ -66,7 +63,7 @@ describe('the Close the day form', () => {
 
   it('keeps the typed count and names the cause after a failed save', async () => {
     await enterText(DRAWER_INPUT, '10915');
-    failCommits(ledger);
+    failStatements(ledger, 'COMMIT');
 
     await pressButtons('Save count');
 

@@ -14,9 +14,6 @@ import {
   findBalanceStrip,
   YESTERDAY_MS,
 } from './balanceActions';
-import {disableActWarnings} from './disableActWarnings';
-
-beforeEach(disableActWarnings);
 
 describe('the provider charge', () => {
   it('is hidden on the form by default', async () => {

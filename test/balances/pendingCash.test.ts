@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import {
   openTab,
@@ -11,14 +12,10 @@ import {
   BALANCE_STRIP,
   createCountedLedger,
   createUncountedLedger,
-  failCommits,
   findBalanceStrip,
   NOON_MS,
   YESTERDAY_MS,
 } from './balanceActions';
-import {disableActWarnings} from './disableActWarnings';
-
-beforeEach(disableActWarnings);
 
 const UNCLAIMED_CASH_OUT = {
   txType: 'CASH_OUT',
@@ -131,7 +128,7 @@ describe('the list with yesterday’s unclaimed ₱1,970', () => {
   });
 
   it('keeps it and names the cause if settling fails', async () => {
-    failCommits(await openPendingList());
+    failStatements(await openPendingList(), 'COMMIT');
 
     await pressButtons('Claimed');
 

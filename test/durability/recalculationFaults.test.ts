@@ -5,13 +5,11 @@ import {getFeeRule} from '../../src/domain/feeRule';
 import {ALL_TIME} from '../../src/domain/period';
 import {applyRecalculation} from '../../src/services/recalculateFees';
 import {setClock} from '../environment/clock';
+import {limitDatabaseGrowth} from '../support/databaseFaults';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import {createTestLedger} from '../support/testLedger';
 import {openTab, pressButtons} from '../support/userActions';
-import {limitGrowth, STORAGE_FAULTS} from './storageFaults';
-import {disableActWarnings} from '../balances/disableActWarnings';
-
-beforeEach(disableActWarnings);
+import {STORAGE_FAULTS} from './storageFaults';
 
 /** SQLite stores 0 in no bytes, so each recalculated row needs more space. */
 async function createLedgerWithOutdatedFees(rowCount: number) {
@@ -70,7 +68,7 @@ it('a disk that fills during Apply to existing rolls back the batches before it'
   const rule = getFeeRule(feeRules, ledger.gcash.id, 'CASH_IN');
   const onProgress = jest.fn();
   // Enough for the first batch of 1,000 rows, but not for all five.
-  await limitGrowth(ledger, 10);
+  await limitDatabaseGrowth(ledger, 10);
 
   await expect(
     ledger.database.runWrite(session =>

@@ -10,9 +10,6 @@ import {
   pressKeys,
 } from '../support/userActions';
 import {STORAGE_FAULTS} from './storageFaults';
-import {disableActWarnings} from '../balances/disableActWarnings';
-
-beforeEach(disableActWarnings);
 
 describe.each(STORAGE_FAULTS)('a save with $name', fault => {
   async function saveWithFault() {

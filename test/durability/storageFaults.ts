@@ -1,3 +1,4 @@
+import {failStatements, limitDatabaseGrowth} from '../support/databaseFaults';
 import type {TestLedger} from '../support/testLedger';
 
 const UNLIMITED_PAGE_COUNT = 1_000_000;
@@ -10,19 +11,9 @@ export interface StorageFault {
   removeFault(ledger: TestLedger): Promise<void>;
 }
 
-/** Lets the database file grow by at most `pageCount` pages. */
-export function limitGrowth({database}: TestLedger, pageCount: number) {
-  return database.runRead(async session => {
-    const row = await session.getRow<{page_count: number}>('PRAGMA page_count');
-    await session.executeStatement(
-      `PRAGMA max_page_count = ${row.page_count + pageCount}`,
-    );
-  });
-}
-
 /** Also fills the allocated pages, with rows dated 1970, until none fits. */
 async function fillDisk(ledger: TestLedger) {
-  await limitGrowth(ledger, 0);
+  await limitDatabaseGrowth(ledger, 0);
   try {
     for (;;) {
       await ledger.addTransactions({wallet: ledger.other, occurredAt: 0});
@@ -41,17 +32,13 @@ export const STORAGE_FAULTS: StorageFault[] = [
     expectedText:
       'Your phone’s storage is full. Free some space, then try again.',
     injectFault: fillDisk,
-    removeFault: ledger => limitGrowth(ledger, UNLIMITED_PAGE_COUNT),
+    removeFault: ledger => limitDatabaseGrowth(ledger, UNLIMITED_PAGE_COUNT),
   },
   {
     name: 'a failed COMMIT',
     expectedText: 'Your phone reported: disk I/O error',
-    async injectFault({adapters}) {
-      adapters.sqlite.setInterceptor(sql => {
-        if (sql === 'COMMIT') {
-          throw new Error('disk I/O error');
-        }
-      });
+    async injectFault(ledger) {
+      failStatements(ledger, 'COMMIT');
     },
     async removeFault({adapters}) {
       adapters.sqlite.setInterceptor(null);

@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
 
-import '../settings/disableActWarnings';
 import {renderApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {openTab} from '../support/userActions';

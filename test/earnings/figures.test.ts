@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
 import {DETAIL_ACTIONS} from '../search/searchActions';
-import {failStatements} from '../settings/databaseFaults';
+import {failStatements} from '../support/databaseFaults';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {openTab, pressButtons, pressControl} from '../support/userActions';
 import {addDailyFees, launchEarnings} from './earningsActions';

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
-import {resumeApp} from '../settings/resumeApp';
+import {emitAppState} from '../support/appState';
 import {createTestLedger} from '../support/testLedger';
 import {pressButtons, pressControl} from '../support/userActions';
 import {addDailyFees, launchEarnings} from './earningsActions';
@@ -193,10 +193,10 @@ describe('a change of date', () => {
     ).toBeVisible();
   });
 
-  it('advances Today as soon as the app resumes', () => {
+  it('advances Today as soon as the app resumes', async () => {
     setClock('2026-03-12T08:00+08:00');
 
-    resumeApp();
+    await emitAppState('active');
 
     expect(screen.getByLabelText('Today, Mar 12')).toBeVisible();
   });

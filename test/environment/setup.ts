@@ -17,6 +17,12 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: timer => clearInterval(timer),
 });
 
+// Queries, lists and navigation update on real timers, also between two steps
+// of a test, where no `act` scope is open. React would warn about each update.
+beforeEach(() => {
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
+
 // Runs after Testing Library's own hook, which unmounts the rendered tree.
 afterEach(() => {
   closeAllDatabases();

@@ -4,6 +4,7 @@ import {
   KeyboardEvents,
 } from 'react-native-keyboard-controller';
 
+import {failStatements, suspendStatement} from '../support/databaseFaults';
 import type {TestLedger} from '../support/testLedger';
 import {
   enterText,
@@ -13,7 +14,6 @@ import {
   pressControl,
   pressKeys,
 } from '../support/userActions';
-import {blockStatements, failStatements} from './deviceEvents';
 import {
   createLedgerWithFeeRule,
   renderAddForm,
@@ -81,10 +81,10 @@ describe('Save', () => {
   it('writes once for two taps during a slow write', async () => {
     await renderAddForm(ledger);
     await pressKeys('5');
-    const unblockStatements = blockStatements(ledger, INSERT_SQL);
+    const {resumeStatement} = suspendStatement(ledger, INSERT_SQL);
 
     await pressButtons('Save', 'Save');
-    unblockStatements();
+    resumeStatement();
 
     await screen.findByText('1 transaction');
     const transactions = await ledger.listTransactions();

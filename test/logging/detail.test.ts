@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {pressButtons} from '../support/userActions';
-import {failStatements} from './deviceEvents';
 import {
   createLedgerWithFeeRule,
   renderDetail,

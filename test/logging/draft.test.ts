@@ -1,6 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {findDraft, replaceDraft} from '../../src/database/draftRepository';
+import {emitAppState} from '../support/appState';
+import {failStatements} from '../support/databaseFaults';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {
@@ -10,7 +12,6 @@ import {
   pressControl,
   pressKeys,
 } from '../support/userActions';
-import {failStatements, mockAppState} from './deviceEvents';
 import {buildDraft, type DraftOverrides} from './draftBuilders';
 import {
   createLedgerWithFeeRule,
@@ -20,7 +21,6 @@ import {
   submitForm,
 } from './loggingActions';
 
-const emitAppState = mockAppState();
 let ledger: TestLedger;
 
 beforeEach(async () => {

@@ -2,9 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {saveWallets} from '../../src/database/walletRepository';
 import type {Transaction} from '../../src/domain/transaction';
+import {failStatements, suspendStatement} from '../support/databaseFaults';
 import type {TestLedger} from '../support/testLedger';
 import {enterText, pressButtons} from '../support/userActions';
-import {blockStatements, failStatements} from './deviceEvents';
 import {
   createLedgerWithFeeRule,
   renderDetail,
@@ -63,9 +63,9 @@ describe('saving an edit', () => {
 
   it('keeps a Void that committed after the form opened', async () => {
     await renderDetail(ledger);
-    const unblockStatements = blockStatements(ledger, 'COMMIT');
+    const {resumeStatement} = suspendStatement(ledger, 'COMMIT');
     await pressButtons('Void', 'Edit');
-    unblockStatements();
+    resumeStatement();
     await enterText('Notes', 'Suki');
 
     await submitForm();

@@ -1,10 +1,11 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
+import {emitAppState} from '../support/appState';
+import {failStatements} from '../support/databaseFaults';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {pressButtons, pressKeys} from '../support/userActions';
-import {failStatements, mockAppState} from './deviceEvents';
 import {
   listButtonNames,
   openAddForm,
@@ -107,7 +108,6 @@ describe('a Ledger with two days', () => {
   });
 
   it('starts a new day as soon as the app resumes', async () => {
-    const emitAppState = mockAppState();
     await renderApp(ledger);
     await screen.findByText('Today');
     setClock('2026-03-12T08:00:00+08:00');

@@ -1,5 +1,3 @@
-import './disableActWarnings';
-
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';

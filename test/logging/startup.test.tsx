@@ -1,10 +1,10 @@
 import {render, screen} from '@testing-library/react-native';
 
 import {App} from '../../App';
+import {failStatements} from '../support/databaseFaults';
 import {relaunchApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {pressButtons, pressKeys} from '../support/userActions';
-import {failStatements} from './deviceEvents';
 import {
   createLedgerWithFeeRule,
   renderAddForm,

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
-import {suspendStatement} from '../settings/databaseFaults';
+import {suspendStatement} from '../support/databaseFaults';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {pressButtons} from '../support/userActions';
 import {launchSearch} from './searchActions';

@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo, ScrollView} from 'react-native';
 
 import {setClock} from '../environment/clock';
-import {failStatements, suspendStatement} from '../settings/databaseFaults';
+import {failStatements, suspendStatement} from '../support/databaseFaults';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {enterText, pressButtons} from '../support/userActions';
 import {DETAIL_ACTIONS, launchSearch, listRowSummaries} from './searchActions';

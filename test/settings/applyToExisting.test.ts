@@ -1,11 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
+import {emitAppState} from '../support/appState';
+import {failStatements, suspendStatement} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {openTab, pressButtons, pressControl} from '../support/userActions';
-import {failStatements, suspendStatement} from './databaseFaults';
-import {resumeApp} from './resumeApp';
 import {openFeeRule, pressMenuRow} from './settingsActions';
 
 const YESTERDAY_MS = Date.parse('2026-03-09T12:00+08:00');
@@ -145,7 +145,7 @@ it('keeps a valid progress when the day changes during the update', async () => 
   await screen.findByRole('progressbar');
 
   setClock('2026-03-11T00:00+08:00');
-  resumeApp();
+  await emitAppState('active');
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 0});
 });

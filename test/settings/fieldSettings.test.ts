@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {openTab, pressButtons, pressControl} from '../support/userActions';
-import {failStatements} from './databaseFaults';
 import {openSetting} from './settingsActions';
 
 let ledger: TestLedger;

@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
 
-import './disableActWarnings';
 import {openTab, pressButtons} from '../support/userActions';
 
 /** Presses the menu row that has `title`, whatever its subtitle is. */

@@ -9,6 +9,7 @@ import {
   launchSearch,
   selectFilterOptions,
 } from '../search/searchActions';
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {
@@ -18,7 +19,6 @@ import {
   pressControl,
   pressKeys,
 } from '../support/userActions';
-import {failStatements} from './databaseFaults';
 import {
   openFormFromWallet,
   openSetting,
