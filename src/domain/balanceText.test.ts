@@ -25,6 +25,14 @@ it.each([
   expect(describeInsufficientBalance(balance, wallets)).toBe(expectedText);
 });
 
+it('describeInsufficientBalance says how far a negative balance is below zero', () => {
+  const balance = buildBalance('wallet-1', {expectedCentavos: -20_000});
+
+  expect(describeInsufficientBalance(balance, wallets)).toBe(
+    'GCash is ₱200.00 below zero',
+  );
+});
+
 describe('describeCountedAccounts', () => {
   it('names each account', () => {
     expect(describeCountedAccounts(['DRAWER', 'wallet-1'], wallets)).toBe(

@@ -16,7 +16,11 @@ export function describeInsufficientBalance(
   {accountId, expectedCentavos}: AccountBalance,
   wallets: readonly Wallet[],
 ): string {
-  return `${getAccountName(accountId, wallets)} has only ${formatCentavos(expectedCentavos)}`;
+  const name = getAccountName(accountId, wallets);
+  const amount = formatCentavos(Math.abs(expectedCentavos));
+  return expectedCentavos < 0
+    ? `${name} is ${amount} below zero`
+    : `${name} has only ${amount}`;
 }
 
 /** Returns null if `accountIds` is empty. */

@@ -1,5 +1,5 @@
 import {isFieldVisible, type OptionalField} from './fieldSetting';
-import {formatPhoneNumber} from './identifiers';
+import {formatPhoneNumber, formatReference} from './identifiers';
 import {formatKeypadText} from './keypad';
 import {createRecordId} from './recordMetadata';
 import type {Settings} from './settings';
@@ -70,7 +70,7 @@ export function createEditDraft(transaction: Transaction): TransactionDraft {
     feeHandling: null,
     isCashPending: transaction.settledAt === null,
     fieldTexts: {
-      REFERENCE: transaction.referenceNo ?? '',
+      REFERENCE: formatReference(transaction.referenceNo ?? ''),
       SENDER: formatPhoneNumber(transaction.senderNo ?? ''),
       RECIPIENT: formatPhoneNumber(transaction.recipientNo ?? ''),
       CUSTOMER_NAME: transaction.customerName ?? '',

@@ -68,6 +68,16 @@ export function usePagedQuery<Result extends Page<unknown>>(
   });
 }
 
+/** The returned function refetches every failed query of the focused screen. */
+export function useRetryFailedQueries(): () => void {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: query => query.state.status === 'error',
+    });
+}
+
 interface MutationOptions {
   /** The caller renders `error`. Otherwise a snackbar reports it. */
   rendersError?: boolean;

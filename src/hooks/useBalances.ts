@@ -1,21 +1,25 @@
 import {useSettings} from '../context/SettingsContext';
 import {listAccountBalances} from '../database/balanceRepository';
-import {listCountedAccountIds} from '../domain/balance';
+import {type DatedAmounts, listCountedAccountIds} from '../domain/balance';
 import {describeCountedAccounts} from '../domain/balanceText';
-import type {Transaction} from '../domain/transaction';
 import {useRecordsQuery} from './databaseHooks';
 
 export function useBalances() {
   return useRecordsQuery(['balances'], listAccountBalances);
 }
 
-/** The returned function explains which balances an edit cannot move, if any. */
-export function useCountedNote(): (transaction: Transaction) => string | null {
+/**
+ * The returned function explains which balances stay the same when
+ * `transaction` is changed to `edited`, if any.
+ */
+export function useCountedNote() {
   const {wallets} = useSettings();
   const {data: balances = []} = useBalances();
-  return transaction =>
-    describeCountedAccounts(
-      listCountedAccountIds(transaction, balances),
-      wallets,
+  return (transaction: DatedAmounts, edited = transaction): string | null => {
+    const editedAccountIds = listCountedAccountIds(edited, balances);
+    const accountIds = listCountedAccountIds(transaction, balances).filter(id =>
+      editedAccountIds.includes(id),
     );
+    return describeCountedAccounts(accountIds, wallets);
+  };
 }

@@ -11,6 +11,7 @@ import {
   type Transaction,
   type TransactionChanges,
 } from '../domain/transaction';
+import {summarizeTransaction} from '../domain/transactionText';
 import {saveTransaction} from '../services/saveTransaction';
 import {useRecordsMutation, useRecordsQuery} from './databaseHooks';
 
@@ -65,12 +66,22 @@ export function useUndoableChanges() {
   function settleCash(transaction: Transaction) {
     const settledAt = getSettlementTime(transaction.occurredAt, Date.now());
     const label = getSettledLabel(transaction.txType).toLowerCase();
-    changeProperty(transaction, 'settledAt', settledAt, `Marked as ${label}`);
+    changeProperty(
+      transaction,
+      'settledAt',
+      settledAt,
+      `${summarizeTransaction(transaction)} marked as ${label}`,
+    );
   }
 
   function markCashPending(transaction: Transaction) {
     const label = getPendingLabel(transaction.txType).toLowerCase();
-    changeProperty(transaction, 'settledAt', null, `Marked as ${label}`);
+    changeProperty(
+      transaction,
+      'settledAt',
+      null,
+      `${summarizeTransaction(transaction)} marked as ${label}`,
+    );
   }
 
   return {voidTransaction, settleCash, markCashPending};

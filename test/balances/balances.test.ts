@@ -17,9 +17,6 @@ import {
   NOON_MS,
   YESTERDAY_MS,
 } from './balanceActions';
-import {disableActWarnings} from './disableActWarnings';
-
-beforeEach(disableActWarnings);
 
 const COUNTED_NOTE =
   'This is from before your last count, so changing it does not move the Cash drawer or GCash balance.';
@@ -214,4 +211,16 @@ it('a transaction from after the count has no note in Detail', async () => {
   await screen.findByRole('button', {name: 'Edit'});
 
   expect(screen.queryByText(/before your last count/)).toBeNull();
+});
+
+it('Edit drops the count note once the date is after the count', async () => {
+  const ledger = await createCountedLedger();
+  await ledger.addTransactions({occurredAt: YESTERDAY_MS});
+  await renderApp(ledger);
+  await pressButtons(/^Cash In of/, 'Edit');
+  await screen.findByText(COUNTED_NOTE);
+
+  await pressButtons(/^Date and time/, 'Use current time');
+
+  expect(screen.queryByText(COUNTED_NOTE)).toBeNull();
 });

@@ -1,19 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {enterText, pressButtons, pressControl} from '../support/userActions';
 import {
   BALANCE_STRIP,
   createCountedLedger,
-  failCommits,
   findBalanceStrip,
   NOON_MS,
   YESTERDAY_MS,
 } from './balanceActions';
-import {disableActWarnings} from './disableActWarnings';
-
-beforeEach(disableActWarnings);
 
 let ledger: TestLedger;
 
@@ -93,7 +90,7 @@ describe('a new money move', () => {
 
   it('keeps the typed amount and names the cause after a failed save', async () => {
     await enterText('Amount', '1000');
-    failCommits(ledger);
+    failStatements(ledger, 'COMMIT');
 
     await pressButtons('Save');
 
@@ -161,4 +158,18 @@ describe('a stored money move', () => {
       await screen.findByText(/does not move the Cash drawer or GCash balance/),
     ).toBeVisible();
   });
+});
+
+it('lists a transfer that remains after the only count is deleted', async () => {
+  await ledger.addTransfers({occurredAt: NOON_MS});
+  await renderApp(ledger);
+  await pressButtons(BALANCE_STRIP, 'Count history', /^Starting balances/);
+  await pressButtons('Delete count', 'Delete');
+  await screen.findByText('No counts yet');
+  await pressButtons('Back');
+  await screen.findByText('Know what you should have');
+
+  await pressButtons('Money moves');
+
+  expect(await screen.findByText('Owner to Cash drawer')).toBeVisible();
 });

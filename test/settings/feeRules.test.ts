@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {enterText, pressButtons, pressControl} from '../support/userActions';
-import {failStatements} from './databaseFaults';
 import {
   openFeeRule,
   openFormFromWallet,
@@ -247,4 +247,14 @@ describe('copying', () => {
     expect(await screen.findByText(/^Not saved/)).toBeVisible();
     expect(screen.getByLabelText('GCash Load')).toBeChecked();
   });
+});
+
+it('shows no error in another mode after a rejected save', async () => {
+  await enterCustomPercent('21');
+  await pressButtons('Save');
+  await screen.findByText(/^Enter a percent/);
+
+  await pressControl('radio', 'Flat');
+
+  expect(screen.queryByText('Enter an amount')).toBeNull();
 });

@@ -1,4 +1,5 @@
 import {describeError} from '../../domain/errorText';
+import {useRetryFailedQueries} from '../../hooks/databaseHooks';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {AppButton} from '../inputs/AppButton';
 import {EmptyState} from './EmptyState';
@@ -7,11 +8,12 @@ import {LoadingState} from './LoadingState';
 const ERROR_TITLE = 'Could not read your records';
 
 interface QueryFallbackProps {
-  query: {error: Error | null; refetch: () => unknown};
+  query: {error: Error | null};
 }
 
 /** The loading or error state of a query whose `isSuccess` is false. */
 export function QueryFallback({query}: QueryFallbackProps) {
+  const retryFailedQueries = useRetryFailedQueries();
   useAnnouncement(query.error ? ERROR_TITLE : undefined);
   if (!query.error) {
     return <LoadingState />;
@@ -22,7 +24,7 @@ export function QueryFallback({query}: QueryFallbackProps) {
       tone="error"
       title={ERROR_TITLE}
       message={describeError(query.error)}>
-      <AppButton label="Retry" icon="refresh" onPress={query.refetch} />
+      <AppButton label="Retry" icon="refresh" onPress={retryFailedQueries} />
     </EmptyState>
   );
 }

@@ -8,6 +8,11 @@ import {
 } from '../../domain/parseResult';
 import type {ScrollRequest} from '../layout/ScrollAnchor';
 
+export interface FormErrorState {
+  errors: FormErrors;
+  scrollRequest: ScrollRequest | null;
+}
+
 /** Withholds the errors of `result` until the user has tried to submit. */
 export function useFormErrors<T>(result: FormResult<T>) {
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(
@@ -24,10 +29,10 @@ export function useFormErrors<T>(result: FormResult<T>) {
     return result.value;
   }
 
-  return {errors, scrollRequest, submitForm};
+  return {
+    errors,
+    scrollRequest,
+    submitForm,
+    hideErrors: () => setScrollRequest(null),
+  };
 }
-
-export type FormErrorState = Omit<
-  ReturnType<typeof useFormErrors>,
-  'submitForm'
->;

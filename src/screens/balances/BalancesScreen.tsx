@@ -1,12 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryFallback} from '../../components/feedback/QueryFallback';
 import {AppButton} from '../../components/inputs/AppButton';
 import {ButtonRow} from '../../components/inputs/ButtonRow';
 import {LargeAmount} from '../../components/LargeAmount';
-import {Card} from '../../components/layout/Card';
 import {ListCard} from '../../components/layout/ListCard';
 import {MenuRow} from '../../components/layout/MenuRow';
 import {Screen} from '../../components/layout/Screen';
@@ -18,6 +16,7 @@ import {useBalances} from '../../hooks/useBalances';
 import type {StackScreenProps} from '../../navigation/routes';
 import {SPACING} from '../../theme/metrics';
 import {BalanceCard} from './BalanceCard';
+import {BalancesIntroduction} from './BalancesIntroduction';
 
 export function BalancesScreen({navigation}: StackScreenProps<'Balances'>) {
   const {wallets} = useSettings();
@@ -35,19 +34,7 @@ export function BalancesScreen({navigation}: StackScreenProps<'Balances'>) {
   if (balances.length === 0) {
     return (
       <Screen header="Balances">
-        <ScreenScrollView>
-          <Card>
-            <EmptyState
-              icon="payments"
-              title="Know what you should have"
-              message="Count your cash drawer and wallets once. Each transaction then updates them, so you can check them at closing.">
-              <AppButton
-                label="Enter starting balances"
-                onPress={() => navigation.navigate('CloseDay')}
-              />
-            </EmptyState>
-          </Card>
-        </ScreenScrollView>
+        <BalancesIntroduction />
       </Screen>
     );
   }

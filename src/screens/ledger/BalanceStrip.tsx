@@ -19,9 +19,7 @@ export function BalanceStrip() {
   const {wallets} = useSettings();
   const query = useBalances();
   if (query.isError) {
-    return (
-      <RetryCard title="Could not read the balances" onRetry={query.refetch} />
-    );
+    return <RetryCard title="Could not read the balances" />;
   }
   const entries = listBalancesInUse(wallets, query.data ?? []).map(
     ({accountId, expectedCentavos}) => ({

@@ -15,12 +15,7 @@ export function PendingCashCard() {
   const navigation = useNavigation();
   const query = usePendingTotals();
   if (query.isError) {
-    return (
-      <RetryCard
-        title="Could not read unclaimed and unpaid"
-        onRetry={query.refetch}
-      />
-    );
+    return <RetryCard title="Could not read unclaimed and unpaid" />;
   }
   const phrases = query.data ? describePendingTotals(query.data) : [];
   if (phrases.length === 0) {

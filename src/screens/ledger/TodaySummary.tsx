@@ -37,12 +37,7 @@ export function TodaySummary() {
             </AppText>
           </View>
         )}
-        {query.isError && (
-          <RetryCard
-            title="Could not read today’s fees"
-            onRetry={query.refetch}
-          />
-        )}
+        {query.isError && <RetryCard title="Could not read today’s fees" />}
       </View>
       <BalanceStrip />
     </View>

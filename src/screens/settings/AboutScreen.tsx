@@ -1,9 +1,9 @@
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 
 import logo from '../../assets/logo.png';
 import {AppText} from '../../components/AppText';
-import {IconCircle} from '../../components/IconCircle';
 import {Card} from '../../components/layout/Card';
+import {InfoRow} from '../../components/layout/InfoRow';
 import {ListCard} from '../../components/layout/ListCard';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenScrollView} from '../../components/layout/ScreenScrollView';
@@ -41,16 +41,8 @@ export function AboutScreen() {
           <AppText color="secondaryText">{VERSION_TEXT}</AppText>
         </Card>
         <ListCard>
-          {STATEMENTS.map(({icon, tone, title, text}) => (
-            <View key={title} accessible style={styles.statement}>
-              <IconCircle icon={icon} tone={tone} />
-              <View style={styles.text}>
-                <AppText variant="medium">{title}</AppText>
-                <AppText variant="caption" color="secondaryText">
-                  {text}
-                </AppText>
-              </View>
-            </View>
+          {STATEMENTS.map(statement => (
+            <InfoRow key={statement.title} {...statement} />
           ))}
         </ListCard>
       </ScreenScrollView>
@@ -65,11 +57,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   logo: {width: 72, height: 72, marginBottom: SPACING.sm},
-  statement: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-  text: {flex: 1},
 });

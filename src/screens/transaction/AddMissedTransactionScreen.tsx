@@ -19,12 +19,12 @@ export function AddMissedTransactionScreen({
       }}
       original={null}
       countedAt={countedAt}
-      notice={
+      renderNotice={() => (
         <Notice
           tone="accent"
           message="This is dated before your count, so its money is not counted twice."
         />
-      }
+      )}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {resolveDraftAmounts} from '../../domain/draftAmounts';
 import {createEditDraft} from '../../domain/transactionDraft';
 import type {StackScreenProps} from '../../navigation/routes';
 import {CountedNotice} from './CountedNotice';
@@ -12,7 +13,14 @@ export function EditTransactionScreen({
       title="Edit transaction"
       initialDraft={createEditDraft(transaction)}
       original={transaction}
-      notice={<CountedNotice transaction={transaction} />}
+      renderNotice={({draft, context}) => (
+        <CountedNotice
+          transaction={transaction}
+          edited={
+            resolveDraftAmounts(draft, context, Date.now()) ?? transaction
+          }
+        />
+      )}
     />
   );
 }

@@ -74,7 +74,7 @@ export function FeeRuleScreen({
           label="Fee mode"
           options={MODE_OPTIONS}
           selectedValue={form.draft.mode}
-          onSelect={mode => form.changeDraft({mode})}
+          onSelect={form.changeMode}
           outlined
           stretch
         />

@@ -18,7 +18,7 @@ export function useFeeRuleForm(rule: FeeRule) {
   const {runAction, error: saveError} = useExclusiveAction();
   const [draft, setDraft] = useState(() => createFeeRuleDraft(rule));
   const result = parseFeeRuleDraft(draft);
-  const {submitForm, ...errorState} = useFormErrors(result);
+  const {submitForm, hideErrors, ...errorState} = useFormErrors(result);
   // Parsed values are compared, so "10" does not differ from "₱10.00".
   const guard = useDiscardGuard(
     [result, draft.feeHandling],
@@ -27,6 +27,11 @@ export function useFeeRuleForm(rule: FeeRule) {
 
   function changeDraft(changes: Partial<FeeRuleDraft>) {
     setDraft(current => ({...current, ...changes}));
+  }
+
+  function changeMode(mode: FeeRuleDraft['mode']) {
+    changeDraft({mode});
+    hideErrors();
   }
 
   /** Saves the form to `rule` and to each of `copyTargets`. */
@@ -56,6 +61,7 @@ export function useFeeRuleForm(rule: FeeRule) {
     saveError,
     guard,
     changeDraft,
+    changeMode,
     submitForm,
     saveRules,
   };

@@ -11,19 +11,22 @@ import {summarizeTransaction} from '../../../domain/transactionText';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useCheckedSave} from '../useCheckedSave';
 import {TransactionForm} from './TransactionForm';
-import {useTransactionForm} from './useTransactionForm';
+import {
+  type TransactionFormState,
+  useTransactionForm,
+} from './useTransactionForm';
 
 interface GuardedTransactionFormProps extends Omit<DraftContext, 'settings'> {
   title: string;
   initialDraft: TransactionDraft;
-  notice: ReactNode;
+  renderNotice: (form: TransactionFormState) => ReactNode;
 }
 
 /** The form on the stack. Its draft is not stored, so going back asks first. */
 export function GuardedTransactionForm({
   title,
   initialDraft,
-  notice,
+  renderNotice,
   ...options
 }: GuardedTransactionFormProps) {
   const showSnackbar = useShowSnackbar();
@@ -48,7 +51,7 @@ export function GuardedTransactionForm({
       title={title}
       form={form}
       checkedSave={checkedSave}
-      notice={notice}
+      notice={renderNotice(form)}
       saveButtons={<AppButton label="Save" onPress={saveDraft} />}>
       <DiscardSheet guard={guard} />
     </TransactionForm>
