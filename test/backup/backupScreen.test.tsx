@@ -5,11 +5,7 @@ import {setClock} from '../environment/clock';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {pressButtons} from '../support/userActions';
-import {
-  openBackupScreen,
-  startOperation,
-  suspendFileWrites,
-} from './screenActions';
+import {openBackupScreen, suspendFileWrites} from './screenActions';
 
 const REMINDER_TITLE = 'Back up your records';
 
@@ -20,7 +16,7 @@ async function getLastBackupAt({database}: TestLedger) {
 }
 
 async function runExport(name: RegExp) {
-  await startOperation(name);
+  await pressButtons(name);
   await screen.findByRole('button', {name, busy: false});
 }
 
@@ -59,7 +55,7 @@ describe('Export backup', () => {
     await openBackupScreen(ledger);
     suspendFileWrites(ledger);
 
-    await startOperation(/^Send/);
+    await pressButtons(/^Send/);
 
     expect(
       await screen.findByRole('progressbar', {name: 'Preparing the backup'}),
@@ -173,7 +169,7 @@ describe('the backup reminder', () => {
     await launchWithTransactions(20);
 
     await pressButtons(/^Back up your records/);
-    await startOperation(/^Save to phone/);
+    await pressButtons(/^Save to phone/);
     await screen.findByText('Backup saved');
     await pressButtons('Back');
 

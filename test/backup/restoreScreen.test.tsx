@@ -10,12 +10,7 @@ import {
   buildFileTransaction,
   buildFileTransactions,
 } from './fileBuilders';
-import {
-  openBackupScreen,
-  pickBackup,
-  startOperation,
-  suspendFileWrites,
-} from './screenActions';
+import {openBackupScreen, pickBackup, suspendFileWrites} from './screenActions';
 
 const BACKUP_TEXT = buildBackupText({transactions: buildFileTransactions(3)});
 
@@ -51,7 +46,7 @@ it('acceptance 9: a reinstall restores 5 exported transactions with identical fi
     {status: 'VOIDED'},
   );
   await openBackupScreen(oldInstall);
-  await startOperation(/^Save to phone/);
+  await pressButtons(/^Save to phone/);
   await screen.findByText('Backup saved');
   screen.unmount();
   const newInstall = await createTestLedger();
@@ -62,7 +57,7 @@ it('acceptance 9: a reinstall restores 5 exported transactions with identical fi
     newInstall,
     oldInstall.adapters.dialogs.savedFiles[0].content,
   );
-  await startOperation('Replace all');
+  await pressButtons('Replace all');
 
   expect(
     await screen.findByText('This phone now has 5 transactions.'),
@@ -96,7 +91,7 @@ it('returns to the menu when the picker is cancelled', async () => {
   const ledger = await createTestLedger();
   await openBackupScreen(ledger);
 
-  await startOperation(/^Restore,/);
+  await pressButtons(/^Restore,/);
 
   expect(
     await screen.findByRole('button', {name: /^Restore,/, busy: false}),
@@ -182,7 +177,7 @@ it('the Ledger shows the restored transactions', async () => {
   await openPreview();
 
   await pressButtons('Replace all');
-  await startOperation('Replace');
+  await pressButtons('Replace');
   await pressButtons('Done', 'Back');
   await openTab('Ledger');
 
@@ -202,7 +197,7 @@ it('Merge reports the added, updated and unchanged transactions', async () => {
     buildBackupText({transactions: buildFileTransactions(7)}),
   );
 
-  await startOperation('Merge');
+  await pressButtons('Merge');
 
   expect(await screen.findByLabelText('Added, 4')).toBeOnTheScreen();
   expect(screen.getByLabelText('Updated, 1')).toBeOnTheScreen();
@@ -212,7 +207,7 @@ it('Merge reports the added, updated and unchanged transactions', async () => {
 it('Back does not interrupt a running restore', async () => {
   const ledger = await openPreview();
   const resumeWrites = suspendFileWrites(ledger);
-  await startOperation('Merge');
+  await pressButtons('Merge');
   await screen.findByRole('progressbar', {name: 'Restoring'});
 
   await pressButtons('Back');
@@ -226,7 +221,7 @@ it('a failed restore names the cause', async () => {
   const ledger = await openPreview();
   ledger.adapters.fileSystem.setFreeByteCount(0);
 
-  await startOperation('Merge');
+  await pressButtons('Merge');
 
   expect(
     await screen.findByText('Could not restore the backup'),
@@ -248,22 +243,20 @@ describe('Undo last restore', () => {
   it('first says how many later transactions it removes', async () => {
     await openAfterRestore();
 
-    await startOperation(/^Undo last restore/);
+    await pressButtons(/^Undo last restore/);
 
     expect(
       await screen.findByText(
         'This removes 2 transactions that you logged after the restore and 3 transactions that the restore added.',
       ),
     ).toBeOnTheScreen();
-    // The sheet's opening animation would update state after the test ends.
-    screen.unmount();
   });
 
   it('replaces the ledger with its earlier state', async () => {
     const ledger = await openAfterRestore();
 
-    await startOperation(/^Undo last restore/);
-    await startOperation('Undo restore');
+    await pressButtons(/^Undo last restore/);
+    await pressButtons('Undo restore');
 
     expect(await screen.findByText('Restore undone')).toBeOnTheScreen();
     expect(await ledger.listTransactions()).toMatchObject([{id: 'local'}]);
@@ -274,7 +267,7 @@ describe('Undo last restore', () => {
     const {fileSystem} = ledger.adapters;
     fileSystem.writeFile(fileSystem.listAllFiles()[0], '{"format":');
 
-    await startOperation(/^Undo last restore/);
+    await pressButtons(/^Undo last restore/);
 
     expect(
       await screen.findByText('Could not undo the restore'),

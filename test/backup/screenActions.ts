@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 
 import {renderApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
@@ -10,20 +10,12 @@ export async function openBackupScreen(ledger: TestLedger): Promise<void> {
   await pressButtons(/^Backup & Restore/);
 }
 
-/** Presses a button whose handler also sets state in later microtasks. */
-export async function startOperation(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', {name, disabled: false});
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
 export async function pickBackup(
   ledger: TestLedger,
   content: string,
 ): Promise<void> {
   ledger.adapters.dialogs.queueFileToPick({content});
-  await startOperation(/^Restore,/);
+  await pressButtons(/^Restore,/);
 }
 
 /** Suspends every file write until the returned function is called. */

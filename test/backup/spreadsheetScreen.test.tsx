@@ -10,7 +10,6 @@ import {
   pressButtons,
   pressControl,
 } from '../support/userActions';
-import {startOperation} from './screenActions';
 
 async function launchApp() {
   setClock('2027-01-09T16:00:00+08:00');
@@ -48,7 +47,7 @@ it('saves this month by default, voided transactions included', async () => {
   const ledger = await launchApp();
   await openFromSettings();
 
-  await startOperation(/^Save to phone/);
+  await pressButtons(/^Save to phone/);
 
   await screen.findByText('Spreadsheet saved');
   expect(ledger.adapters.dialogs.savedFiles.map(listNotes)).toEqual([
@@ -63,7 +62,7 @@ it('sends the current results of Search', async () => {
   await screen.findByText('1 match');
 
   await pressButtons('Export spreadsheet');
-  await startOperation(/^Send/);
+  await pressButtons(/^Send/);
 
   await screen.findByText('Spreadsheet sent');
   expect(ledger.adapters.dialogs.sharedFiles.map(listNotes)).toEqual([
@@ -87,7 +86,7 @@ it('names the cause of a failed export', async () => {
   ledger.adapters.fileSystem.setFreeByteCount(0);
   await openFromSettings();
 
-  await startOperation(/^Send/);
+  await pressButtons(/^Send/);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/storage is full/);
 });
