@@ -62,7 +62,8 @@ export function createBrowserDialogs(storage: PreviewStorage): DialogAdapter {
 
     async shareFile(file) {
       await downloadFile(file);
-      return 'shared';
+      // As on Android, the app cannot tell whether the file was sent.
+      return 'unconfirmed';
     },
 
     shareText: showShareSheet,

@@ -43,6 +43,8 @@ export const BACKUP_SCENARIOS: Scenario[] = [
       await inspectState('progress', 'Preparing the backup');
       await app.clearSqlFault();
       await inspectState('saved', 'Backup saved');
+      await app.pressButtons(/^Send/);
+      await inspectState('share-prompt', 'I sent it');
       await app.failSql('FROM fee_rules', DISK_FULL);
       await app.pressButtons(/^Send/);
       await inspectState('failure', /^The backup was not exported/);

@@ -80,7 +80,10 @@ export function TransactionDetailScreen({
           />
           <ValueRow
             label="Updated"
-            value={formatTimestamp(transaction.updatedAt)}
+            // A restored record without updatedAt has the oldest possible one.
+            value={formatTimestamp(
+              Math.max(transaction.createdAt, transaction.updatedAt),
+            )}
           />
         </ListCard>
       </ScreenScrollView>

@@ -1,11 +1,8 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/Icon';
-import type {TonedIcon} from '../../../components/IconCircle';
 import {AppButton} from '../../../components/inputs/AppButton';
 import {ButtonRow} from '../../../components/inputs/ButtonRow';
+import {InfoRow} from '../../../components/layout/InfoRow';
 import {ListCard} from '../../../components/layout/ListCard';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
@@ -13,7 +10,6 @@ import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {formatCount} from '../../../domain/text';
 import type {RestoreMode} from '../../../services/backup/applyStagedBackup';
 import type {StagedBackup} from '../../../services/backup/stageBackup';
-import {SPACING} from '../../../theme/metrics';
 import {BackupComparisonCard} from './BackupComparisonCard';
 
 interface RestorePreviewProps {
@@ -55,13 +51,13 @@ export function RestorePreview({
       <ScreenScrollView>
         <BackupComparisonCard backup={backup} fileName={fileName} />
         <ListCard>
-          <ModeDescription
+          <InfoRow
             icon="call-merge"
             tone="accent"
             title="Merge keeps both"
             text="The newer copy of each record stays. Records you deleted on this phone come back if the file has them."
           />
-          <ModeDescription
+          <InfoRow
             icon="swap-horiz"
             tone="warning"
             title="Replace all keeps only the file"
@@ -82,27 +78,3 @@ export function RestorePreview({
     </Screen>
   );
 }
-
-function ModeDescription({
-  icon,
-  tone,
-  title,
-  text,
-}: TonedIcon & {title: string; text: string}) {
-  return (
-    <View style={styles.mode}>
-      <Icon name={icon} color={tone} />
-      <View style={styles.modeText}>
-        <AppText variant="medium">{title}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {text}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  mode: {flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md},
-  modeText: {flex: 1},
-});
