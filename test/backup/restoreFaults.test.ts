@@ -1,5 +1,6 @@
 import {findUndoPoint} from '../../src/database/backup/undoPointRepository';
 import {applyStagedBackup} from '../../src/services/backup/applyStagedBackup';
+import {limitDatabaseGrowth} from '../support/databaseFaults';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {
   getFailureText,
@@ -56,16 +57,6 @@ async function readStoredState(ledger: TestLedger) {
   };
 }
 
-/** Lets the database file grow by at most `pageCount` pages. */
-function limitGrowth({database}: TestLedger, pageCount: number) {
-  return database.runRead(async session => {
-    const row = await session.getRow<{page_count: number}>('PRAGMA page_count');
-    await session.executeStatement(
-      `PRAGMA max_page_count = ${row.page_count + pageCount}`,
-    );
-  });
-}
-
 /** Fails the SQL or file write at the zero-based `failingIndex`. */
 function failWrite({adapters}: TestLedger, failingIndex: number) {
   let writeIndex = 0;
@@ -89,7 +80,7 @@ function failWrite({adapters}: TestLedger, failingIndex: number) {
 it('a full disk during staging changes nothing and is named', async () => {
   const ledger = await createUsedLedger();
   const expectedState = await readStoredState(ledger);
-  await limitGrowth(ledger, 10);
+  await limitDatabaseGrowth(ledger, 10);
 
   const failureText = await getFailureText(stageContent(ledger, LARGE_BACKUP));
 
@@ -100,11 +91,11 @@ it('a full disk during staging changes nothing and is named', async () => {
 describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
   async function restoreOnFullDisk(ledger: TestLedger) {
     const backup = await stageContent(ledger, LARGE_BACKUP);
-    await limitGrowth(ledger, 70);
+    await limitDatabaseGrowth(ledger, 70);
     const failureText = await getFailureText(
       applyStagedBackup(getStorage(ledger), backup, mode),
     );
-    await limitGrowth(ledger, 1_000_000);
+    await limitDatabaseGrowth(ledger, 1_000_000);
     return failureText;
   }
 
