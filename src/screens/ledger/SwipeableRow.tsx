@@ -27,6 +27,17 @@ interface SwipeableRowProps {
   handlers: RefObject<RowHandlers>;
 }
 
+/** Compares by value, because a refetch after a save creates every record anew. */
+function arePropsEqual(previous: SwipeableRowProps, next: SwipeableRowProps) {
+  const fields = Object.keys(next.transaction) as (keyof Transaction)[];
+  return (
+    previous.handlers === next.handlers &&
+    fields.every(
+      field => previous.transaction[field] === next.transaction[field],
+    )
+  );
+}
+
 export const SwipeableRow = memo(
   ({transaction, handlers}: SwipeableRowProps) => {
     const swipeableRef = useRef<SwipeableMethods>(null);
@@ -99,6 +110,7 @@ export const SwipeableRow = memo(
       </Swipeable>
     );
   },
+  arePropsEqual,
 );
 
 const styles = StyleSheet.create({actions: {flexDirection: 'row'}});
