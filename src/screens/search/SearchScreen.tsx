@@ -25,7 +25,7 @@ export function SearchScreen({navigation, route}: StackScreenProps<'Search'>) {
   const queryText = useThrottledValue(text, SEARCH_INTERVAL_MS);
   const {filter, selections, changeSelections, clearSelections} =
     useSearchFilters(queryText, route.params);
-  const {query, totals} = useSearchResults(filter);
+  const {query, totals, resultQueryText} = useSearchResults(filter);
   const listRef = useRef<DayGroupedListRef<Transaction>>(null);
 
   useEffect(() => {
@@ -70,7 +70,10 @@ export function SearchScreen({navigation, route}: StackScreenProps<'Search'>) {
         ref={listRef}
         query={query}
         renderRecord={transaction => (
-          <SearchResultRow transaction={transaction} queryText={queryText} />
+          <SearchResultRow
+            transaction={transaction}
+            queryText={resultQueryText}
+          />
         )}
         emptyState={
           <EmptyState
