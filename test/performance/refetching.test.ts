@@ -102,3 +102,20 @@ it('a save after paging refetches one Ledger page', async () => {
 
   expect(countQueries('ledgerPage')).toBe(1);
 });
+
+it('the hidden Ledger loads no page while its scroll event is outstanding', async () => {
+  const ledger = await createTestLedger();
+  await ledger.addTransactions(
+    {txType: 'LOAD'},
+    ...Array(2 * PAGE_SIZE).fill({}),
+  );
+  await renderApp(ledger);
+  await screen.findAllByLabelText(/^Cash In of/);
+  emitLedgerScroll(2 * PAGE_SIZE * ROW_HEIGHT);
+  await screen.findByLabelText(/^Load of/);
+  const countQueries = startQueryCounter(ledger);
+
+  await enterAmount('750');
+
+  expect(countQueries('ledgerPage')).toBe(0);
+});

@@ -95,7 +95,10 @@ export function DayGroupedList<T extends DatedRecord>({
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.kind}
-      onEndReached={query.hasNextPage ? loadNextPage : undefined}
+      // fetchNextPage also runs for the disabled query of a hidden screen.
+      onEndReached={
+        query.hasNextPage && query.isEnabled ? loadNextPage : undefined
+      }
       onEndReachedThreshold={2}
       // Otherwise a row that is inserted at the top stays out of view.
       maintainVisibleContentPosition={{disabled: true}}
