@@ -1,6 +1,7 @@
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {formatCentavos, parseCentavos} from '../../domain/money';
+import {MAX_FIXED_FONT_SCALE} from '../../theme/typography';
 import {ScrollAnchor} from '../layout/ScrollAnchor';
 import type {FormErrorState} from './useFormErrors';
 import {TextField, type TextFieldProps} from './TextField';
@@ -35,6 +36,7 @@ export function MoneyField({
       <TextField
         inputMode="decimal"
         placeholder="₱"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         value={value}
         error={errorState.errors[name]}
         onChangeText={onChangeText}

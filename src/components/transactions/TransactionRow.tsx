@@ -48,7 +48,7 @@ export function TransactionRow({
       <IconCircle {...TX_TYPE_ICONS[txType]} size={isNarrow ? 28 : undefined} />
       <View style={styles.content}>
         <View style={styles.line}>
-          <AppText variant="strong" numberOfLines={1} style={styles.title}>
+          <AppText variant="strong" numberOfLines={2} style={styles.title}>
             {`${TX_TYPE_SHORT_LABELS[txType]} · ${transaction.walletNameSnapshot}`}
           </AppText>
           <AppText

@@ -49,6 +49,7 @@ export function CashInstruction({form}: {form: TransactionFormState}) {
             role="alert"
             variant="caption"
             color={tone}
+            fixedSize
             style={styles.warningText}>
             {warning}
           </AppText>
@@ -58,6 +59,7 @@ export function CashInstruction({form}: {form: TransactionFormState}) {
         <AppText
           variant="control"
           color={tone}
+          fixedSize
           style={[styles.text, amounts && styles.instruction]}>
           {amounts
             ? formatCashInstruction(amounts).replace(', ', ',\n')
