@@ -28,7 +28,7 @@ export interface CustomerQuery {
 }
 
 export function buildCustomerQuery(
-  draft: TransactionDraft,
+  draft: Pick<TransactionDraft, 'txType' | 'fieldTexts'>,
   focusedField: CustomerFieldName,
   fieldSettings: readonly FieldSetting[],
 ): CustomerQuery {

@@ -10,10 +10,16 @@ import type {TransactionFilter} from '../domain/search';
 import type {Transaction, TxType} from '../domain/transaction';
 import type {Transfer} from '../domain/transfer';
 
+interface AddParams {
+  /** Each new object is applied to the draft once. */
+  shortcut?: {txType: TxType};
+  /** Removed once the draft is replaced or the user declines. */
+  repeatSource?: Transaction;
+}
+
 export type TabRoutes = {
   Ledger: undefined;
-  /** The screen applies a parameter to its draft once, and then removes it. */
-  Add: {txType?: TxType; repeatSource?: Transaction} | undefined;
+  Add: AddParams | undefined;
   Earnings: undefined;
   Settings: undefined;
 };

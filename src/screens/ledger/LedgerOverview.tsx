@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../theme/metrics';
@@ -8,19 +9,21 @@ import {ShortcutCard} from './ShortcutCard';
 import {TodaySummary} from './TodaySummary';
 
 /** The part of the Ledger above its rows. It scrolls with them. */
-export function LedgerOverview({hasTransactions}: {hasTransactions: boolean}) {
-  return (
-    <View>
-      <TodaySummary />
-      <View style={styles.cards}>
-        <ShortcutCard />
-        <PendingCashCard />
-        <BackupReminder />
-        {hasTransactions && <FeePrompt />}
+export const LedgerOverview = memo(
+  ({hasTransactions}: {hasTransactions: boolean}) => {
+    return (
+      <View>
+        <TodaySummary />
+        <View style={styles.cards}>
+          <ShortcutCard />
+          <PendingCashCard />
+          <BackupReminder />
+          {hasTransactions && <FeePrompt />}
+        </View>
       </View>
-    </View>
-  );
-}
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   cards: {

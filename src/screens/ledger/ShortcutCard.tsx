@@ -19,7 +19,7 @@ export function ShortcutCard() {
           key={txType}
           aria-label={TX_TYPE_SHORT_LABELS[txType]}
           accessibilityHint="Adds a transaction"
-          onPress={() => navigation.navigate('Add', {txType})}
+          onPress={() => navigation.navigate('Add', {shortcut: {txType}})}
           style={styles.shortcut}>
           <IconCircle {...TX_TYPE_ICONS[txType]} />
           <AppText variant="label" fixedSize>

@@ -42,19 +42,19 @@ function AddTransactionForm({
   const showSnackbar = useShowSnackbar();
   const checkedSave = useCheckedSave();
   const form = useTransactionForm(initialDraft, {original: null});
-  const {draft, resetForm} = form;
+  const {draft} = form;
+  const {resetForm} = form.actions;
   const {settings} = form.context;
-  const {txType: shortcutType, repeatSource} = route.params ?? {};
+  const {shortcut, repeatSource} = route.params ?? {};
   const isBlank = isDraftBlank(draft);
 
   useDraftPersistence(draft);
 
   useLayoutEffect(() => {
-    if (shortcutType) {
-      resetForm(current => changeDraftType(current, shortcutType));
-      navigation.replaceParams({});
+    if (shortcut) {
+      resetForm(current => changeDraftType(current, shortcut.txType));
     }
-  }, [shortcutType, resetForm, navigation]);
+  }, [shortcut, resetForm]);
 
   // A repeat waits until the draft is blank; the sheet below offers to clear it.
   useLayoutEffect(() => {

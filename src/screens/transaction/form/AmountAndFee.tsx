@@ -58,14 +58,14 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
   }
 
   function editFee() {
-    form.changeDraft({manualFeeText: feeText});
-    form.activateInput('FEE');
+    form.actions.changeDraft({manualFeeText: feeText});
+    form.actions.activateInput('FEE');
     feeInputRef.current?.focus();
   }
 
   function resetFee() {
-    form.changeDraft({manualFeeText: null});
-    form.activateAmount();
+    form.actions.changeDraft({manualFeeText: null});
+    form.actions.activateAmount();
   }
 
   const amountDisplay = formatKeypadDisplay(draft.amountText);
@@ -84,8 +84,8 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
           displayText={amountDisplay}
           fontSize={AMOUNT_FONT_SIZE * fontScale}
           isActive={activeInput === 'AMOUNT'}
-          onActivate={() => form.activateInput('AMOUNT')}
-          onChangeText={amountText => form.changeDraft({amountText})}
+          onActivate={() => form.actions.activateInput('AMOUNT')}
+          onChangeText={amountText => form.actions.changeDraft({amountText})}
         />
       </View>
       <View style={styles.fee}>
@@ -104,8 +104,8 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
             fontSize={FEE_FONT_SIZE * fontScale}
             isActive={activeInput === 'FEE'}
             isSelected={isFeeSelected}
-            onActivate={() => form.activateInput('FEE')}
-            onChangeText={form.changeFeeText}
+            onActivate={() => form.actions.activateInput('FEE')}
+            onChangeText={form.actions.changeFeeText}
           />
           <IconButton
             icon={isManual ? 'restart-alt' : 'edit'}

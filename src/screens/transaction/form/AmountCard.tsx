@@ -1,23 +1,13 @@
 import {StyleSheet} from 'react-native';
 
 import {InlineError} from '../../../components/feedback/InlineError';
-import {ChoiceChips} from '../../../components/inputs/ChoiceChips';
 import {Card} from '../../../components/layout/Card';
-import {TX_TYPE_SHORT_LABELS, TX_TYPES} from '../../../domain/transaction';
-import {
-  changeDraftType,
-  listSelectableWallets,
-} from '../../../domain/transactionDraft';
 import {SPACING} from '../../../theme/metrics';
 import {AmountAndFee} from './AmountAndFee';
 import {CashInstruction} from './CashInstruction';
 import {QuickAmounts} from './QuickAmounts';
 import type {TransactionFormState} from './useTransactionForm';
-
-const TYPE_OPTIONS = TX_TYPES.map(value => ({
-  value,
-  label: TX_TYPE_SHORT_LABELS[value],
-}));
+import {WalletAndTypeChips} from './WalletAndTypeChips';
 
 interface AmountCardProps {
   form: TransactionFormState;
@@ -26,33 +16,21 @@ interface AmountCardProps {
 }
 
 export function AmountCard({form, includesQuickAmounts}: AmountCardProps) {
-  const {draft, errors} = form;
+  const {draft, context, errors, actions} = form;
   return (
     <Card style={styles.card}>
-      <ChoiceChips
-        label="Wallet"
-        options={listSelectableWallets(form.context).map(({id, name}) => ({
-          value: id,
-          label: name,
-        }))}
-        selectedValue={draft.walletId}
-        onSelect={walletId => form.changeDraft({walletId})}
-      />
-      <ChoiceChips
-        label="Type"
-        options={TYPE_OPTIONS}
-        selectedValue={draft.txType}
-        onSelect={txType =>
-          form.updateDraft(current => changeDraftType(current, txType))
-        }
-        stretch
+      <WalletAndTypeChips
+        walletId={draft.walletId}
+        txType={draft.txType}
+        context={context}
+        actions={actions}
       />
       <AmountAndFee form={form} />
       <InlineError message={errors.AMOUNT} style={styles.error} />
       <InlineError message={errors.FEE} style={styles.error} />
       <InlineError message={errors.DATE} style={styles.error} />
       {includesQuickAmounts && draft.amountText === '' ? (
-        <QuickAmounts form={form} />
+        <QuickAmounts txType={draft.txType} onSelect={actions.selectAmount} />
       ) : (
         <CashInstruction form={form} />
       )}

@@ -70,7 +70,7 @@ export function CashInstruction({form}: {form: TransactionFormState}) {
             aria-label={FEE_HANDLING_LABELS[feeHandling]}
             accessibilityHint="Switches between fee on top and fee deducted"
             onPress={() =>
-              form.changeDraft({
+              form.actions.changeDraft({
                 feeHandling: feeHandling === 'ADDED' ? 'DEDUCTED' : 'ADDED',
               })
             }

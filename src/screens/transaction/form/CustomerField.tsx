@@ -24,7 +24,7 @@ export function CustomerField({form, setting, field}: CustomerFieldProps) {
       : {
           inputMode: 'tel',
           onChangeText: text =>
-            form.changeFieldText(field, maskPhoneText(text)),
+            form.actions.changeFieldText(field, maskPhoneText(text)),
         };
   return (
     <FieldRow form={form} setting={setting} inputProps={inputProps}>
@@ -53,10 +53,10 @@ function CustomerSuggestions({
   const {data: customers} = useRecentCustomers(query);
 
   function selectCustomer(customer: Customer) {
-    form.updateDraft(current =>
+    form.actions.updateDraft(current =>
       applyCustomer(current, customer, query.numberField),
     );
-    form.activateAmount();
+    form.actions.activateAmount();
   }
 
   return (

@@ -13,10 +13,10 @@ import {ScrollAnchor} from '../../../components/layout/ScrollAnchor';
 import {FIELD_LABELS, type FieldSetting} from '../../../domain/fieldSetting';
 import {SPACING} from '../../../theme/metrics';
 import {FONTS} from '../../../theme/typography';
-import type {TransactionFormState} from './useTransactionForm';
+import type {FieldsState} from './useFieldsState';
 
 export interface FieldProps {
-  form: TransactionFormState;
+  form: FieldsState;
   setting: FieldSetting;
 }
 
@@ -57,10 +57,12 @@ export function FieldRow({
             aria-label={FIELD_LABELS[field]}
             placeholder={showsCaption ? undefined : caption}
             value={text}
-            onChangeText={nextText => form.changeFieldText(field, nextText)}
-            onFocus={() => form.activateInput(field)}
+            onChangeText={nextText =>
+              form.actions.changeFieldText(field, nextText)
+            }
+            onFocus={() => form.actions.activateInput(field)}
             onSubmitEditing={
-              inputProps.multiline ? undefined : form.activateAmount
+              inputProps.multiline ? undefined : form.actions.activateAmount
             }
             autoCorrect={false}
             style={[styles.input, showsCaption && styles.captionedInput]}

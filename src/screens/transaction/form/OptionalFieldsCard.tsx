@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
@@ -9,7 +10,7 @@ import {SPACING} from '../../../theme/metrics';
 import {CustomerField} from './CustomerField';
 import {type FieldProps, FieldRow} from './FieldRow';
 import {ReferenceField} from './ReferenceField';
-import type {TransactionFormState} from './useTransactionForm';
+import type {FieldsState} from './useFieldsState';
 
 function OptionalFieldRow(props: FieldProps) {
   const {field} = props.setting;
@@ -25,7 +26,7 @@ function OptionalFieldRow(props: FieldProps) {
   }
 }
 
-export function OptionalFieldsCard({form}: {form: TransactionFormState}) {
+export const OptionalFieldsCard = memo(({form}: {form: FieldsState}) => {
   const {txType, isCashPending} = form.draft;
   return (
     <ListCard>
@@ -47,12 +48,12 @@ export function OptionalFieldsCard({form}: {form: TransactionFormState}) {
         <LabeledSwitch
           label={getPendingLabel(txType)}
           value={isCashPending}
-          onChange={value => form.changeDraft({isCashPending: value})}
+          onChange={value => form.actions.changeDraft({isCashPending: value})}
         />
       </View>
     </ListCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pendingRow: {

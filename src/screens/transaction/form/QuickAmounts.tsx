@@ -1,21 +1,20 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Chip} from '../../../components/inputs/Chip';
 import {ChipRow} from '../../../components/inputs/ChipRow';
-import {formatKeypadText} from '../../../domain/keypad';
 import {formatCentavos, removeZeroFraction} from '../../../domain/money';
+import type {TxType} from '../../../domain/transaction';
 import {useQuickAmounts} from '../../../hooks/useSuggestions';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
-import type {TransactionFormState} from './useTransactionForm';
 
-export function QuickAmounts({form}: {form: TransactionFormState}) {
-  const {data: amounts} = useQuickAmounts(form.draft.txType);
+interface QuickAmountsProps {
+  txType: TxType;
+  onSelect: (amountCentavos: number) => void;
+}
 
-  function selectAmount(amountCentavos: number) {
-    form.changeDraft({amountText: formatKeypadText(amountCentavos)});
-    form.returnToTop();
-  }
-
+export const QuickAmounts = memo(({txType, onSelect}: QuickAmountsProps) => {
+  const {data: amounts} = useQuickAmounts(txType);
   return (
     <View style={styles.row}>
       <ChipRow>
@@ -25,12 +24,12 @@ export function QuickAmounts({form}: {form: TransactionFormState}) {
             label={removeZeroFraction(formatCentavos(amountCentavos))}
             outlined
             stretch
-            onPress={() => selectAmount(amountCentavos)}
+            onPress={() => onSelect(amountCentavos)}
           />
         ))}
       </ChipRow>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({row: {minHeight: MIN_TOUCH_SIZE}});

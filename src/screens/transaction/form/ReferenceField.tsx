@@ -38,7 +38,7 @@ export function ReferenceField({form, setting}: FieldProps) {
 
   function applyPastedText(text: string) {
     const result = parseReference(text);
-    form.changeFieldText(
+    form.actions.changeFieldText(
       'REFERENCE',
       result.isValid ? formatReference(result.value) : collapseWhitespace(text),
     );

@@ -15,6 +15,7 @@ import {DateButton} from './DateButton';
 import {Keypad} from './Keypad';
 import {OptionalFieldsCard} from './OptionalFieldsCard';
 import {QuickAmounts} from './QuickAmounts';
+import {useFieldsState} from './useFieldsState';
 import {useKeypadLayout} from './useKeypadLayout';
 import type {TransactionFormState} from './useTransactionForm';
 
@@ -39,7 +40,9 @@ export function TransactionForm({
   children,
 }: PropsWithChildren<TransactionFormProps>) {
   const {keyHeight, hasQuickAmountRow} = useKeypadLayout();
-  const {activeInput, activateAmount} = form;
+  const fieldsState = useFieldsState(form);
+  const {draft, activeInput} = form;
+  const {activateAmount, changeDraft, selectAmount} = form.actions;
   const isKeypadActive = activeInput === 'AMOUNT' || activeInput === 'FEE';
 
   // Android's back button hides the keyboard without blurring its input.
@@ -64,8 +67,8 @@ export function TransactionForm({
             <>
               {headerAction}
               <DateButton
-                instantMs={form.draft.occurredAt}
-                onChange={occurredAt => form.changeDraft({occurredAt})}
+                instantMs={draft.occurredAt}
+                onChange={occurredAt => changeDraft({occurredAt})}
               />
             </>
           }
@@ -76,7 +79,9 @@ export function TransactionForm({
           <SaveErrorNotice error={checkedSave.error} />
           {isKeypadActive && (
             <View style={styles.keypad}>
-              {hasQuickAmountRow && <QuickAmounts form={form} />}
+              {hasQuickAmountRow && (
+                <QuickAmounts txType={draft.txType} onSelect={selectAmount} />
+              )}
               <Keypad keyHeight={keyHeight} onPressKey={form.pressKey} />
             </View>
           )}
@@ -88,7 +93,7 @@ export function TransactionForm({
           <AmountCard form={form} includesQuickAmounts={!hasQuickAmountRow} />
         </ScrollAnchor>
         {notice}
-        <OptionalFieldsCard form={form} />
+        <OptionalFieldsCard form={fieldsState} />
       </ScreenScrollView>
       {checkedSave.duplicatePrompt && (
         <DuplicateSheet

@@ -8,8 +8,8 @@ import {
   OPTIONAL_FIELDS,
   type OptionalField,
 } from '../../../domain/fieldSetting';
-import {applyKeypadKey} from '../../../domain/keypad';
-import {getFirstErrorName} from '../../../domain/parseResult';
+import {applyKeypadKey, formatKeypadText} from '../../../domain/keypad';
+import {type FormErrors, getFirstErrorName} from '../../../domain/parseResult';
 import type {Transaction} from '../../../domain/transaction';
 import {
   type DraftContext,
@@ -17,14 +17,16 @@ import {
   type TransactionDraft,
 } from '../../../domain/transactionDraft';
 
+const NO_ERRORS: FormErrors<DraftInput> = {};
+
 export type TransactionFormState = ReturnType<typeof useTransactionForm>;
 
 /** The draft, the input that receives typing, and the validation errors. */
 export function useTransactionForm(
   initialDraft: TransactionDraft,
-  options: Omit<DraftContext, 'settings'>,
+  {original, countedAt}: Omit<DraftContext, 'settings'>,
 ) {
-  const context = {...options, settings: useSettings()};
+  const settings = useSettings();
   const [enteredDraft, updateDraft] = useState(initialDraft);
   const [activeInput, setActiveInput] = useState<DraftInput>('AMOUNT');
   // While true, the next key replaces the fee instead of appending to it.
@@ -34,53 +36,62 @@ export function useTransactionForm(
     null,
   );
 
+  const context: DraftContext = useMemo(
+    () => ({settings, original, countedAt}),
+    [settings, original, countedAt],
+  );
   const walletId = getDraftWallet(enteredDraft, context).id;
   const draft = useMemo(
     () => ({...enteredDraft, walletId}),
     [enteredDraft, walletId],
   );
 
-  function changeDraft(changes: Partial<TransactionDraft>) {
-    updateDraft(current => ({...current, ...changes}));
-  }
+  // Created once, so that a key does not re-render the form's memoized parts.
+  const actions = useMemo(() => {
+    function changeDraft(changes: Partial<TransactionDraft>) {
+      updateDraft(current => ({...current, ...changes}));
+    }
 
-  function changeFieldText(field: OptionalField, text: string) {
-    updateDraft(current => ({
-      ...current,
-      fieldTexts: {...current.fieldTexts, [field]: text},
-    }));
-  }
+    function activateAmount() {
+      Keyboard.dismiss();
+      setActiveInput('AMOUNT');
+    }
 
-  function changeFeeText(manualFeeText: string) {
-    changeDraft({manualFeeText});
-    setIsFeeSelected(false);
-  }
+    function returnToAmount() {
+      activateAmount();
+      setScrollRequest({anchorName: 'TOP'});
+    }
 
-  function activateInput(input: DraftInput) {
-    setActiveInput(input);
-    setIsFeeSelected(input === 'FEE');
-  }
-
-  const activateAmount = useCallback(() => {
-    Keyboard.dismiss();
-    setActiveInput('AMOUNT');
+    return {
+      updateDraft,
+      changeDraft,
+      activateAmount,
+      activateInput(input: DraftInput) {
+        setActiveInput(input);
+        setIsFeeSelected(input === 'FEE');
+      },
+      changeFieldText(field: OptionalField, text: string) {
+        updateDraft(current => ({
+          ...current,
+          fieldTexts: {...current.fieldTexts, [field]: text},
+        }));
+      },
+      changeFeeText(manualFeeText: string) {
+        changeDraft({manualFeeText});
+        setIsFeeSelected(false);
+      },
+      selectAmount(amountCentavos: number) {
+        changeDraft({amountText: formatKeypadText(amountCentavos)});
+        returnToAmount();
+      },
+      resetForm(nextDraft: SetStateAction<TransactionDraft>) {
+        updateDraft(nextDraft);
+        setShowsErrors(false);
+        returnToAmount();
+      },
+    };
   }, []);
 
-  const returnToTop = useCallback(() => {
-    activateAmount();
-    setScrollRequest({anchorName: 'TOP'});
-  }, [activateAmount]);
-
-  const resetForm = useCallback(
-    (nextDraft: SetStateAction<TransactionDraft>) => {
-      updateDraft(nextDraft);
-      setShowsErrors(false);
-      returnToTop();
-    },
-    [returnToTop],
-  );
-
-  // Stable between digits, so that the memoized keypad does not re-render.
   const pressKey = useCallback(
     (key: string) => {
       updateDraft(current => {
@@ -107,7 +118,7 @@ export function useTransactionForm(
       setShowsErrors(true);
       const errorName = getFirstErrorName(errors);
       if (errorName === 'AMOUNT') {
-        activateAmount();
+        actions.activateAmount();
       }
       setScrollRequest({
         anchorName: OPTIONAL_FIELDS.find(field => field === errorName) ?? 'TOP',
@@ -121,16 +132,11 @@ export function useTransactionForm(
     context,
     activeInput,
     isFeeSelected: isFeeSelected && activeInput === 'FEE',
-    errors: showsErrors ? parseDraft(draft, context, Date.now()).errors : {},
+    errors: showsErrors
+      ? parseDraft(draft, context, Date.now()).errors
+      : NO_ERRORS,
     scrollRequest,
-    updateDraft,
-    changeDraft,
-    changeFieldText,
-    changeFeeText,
-    activateInput,
-    activateAmount,
-    returnToTop,
-    resetForm,
+    actions,
     pressKey,
     validateDraft,
   };
