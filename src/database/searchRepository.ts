@@ -43,12 +43,14 @@ export async function searchTransactions(
   const parts = page.records.map(getTransactionTotals);
   if (page.nextCursor) {
     const {condition, params} = buildCondition(filter, page.nextCursor);
+    // Without voided rows the clause is redundant, and it slows the scan.
+    const activeOnly = filter.includeVoided
+      ? "FILTER (WHERE status = 'ACTIVE')"
+      : '';
     const remainingTotals = await session.getRow<Totals>(
       `SELECT count(*) AS transactionCount,
-         coalesce(sum(amountCentavos) FILTER (WHERE status = 'ACTIVE'), 0)
-           AS amountCentavos,
-         coalesce(sum(feeCentavos) FILTER (WHERE status = 'ACTIVE'), 0)
-           AS feeCentavos
+         coalesce(sum(amountCentavos) ${activeOnly}, 0) AS amountCentavos,
+         coalesce(sum(feeCentavos) ${activeOnly}, 0) AS feeCentavos
        FROM transactions INDEXED BY transactions_search
        WHERE ${condition}`,
       params,
