@@ -3,7 +3,7 @@ import {type Database, wrapConnection} from './connection';
 import {type Migration, MIGRATIONS} from './migrations';
 import {seedDefaults} from './seedDefaults';
 
-export const DATABASE_FILE_NAME = 'talakita.sqlite';
+const DATABASE_FILE_NAME = 'talakita.sqlite';
 
 export class NewerSchemaError extends Error {
   constructor(schemaVersion: number, supportedVersion: number) {

@@ -8,7 +8,7 @@ import {
 import type {Totals} from './totals';
 import type {TxType} from './transaction';
 
-export const CHART_PERIOD_COUNTS: Record<PeriodUnit, number> = {
+const CHART_PERIOD_COUNTS: Record<PeriodUnit, number> = {
   day: 14,
   month: 12,
 };

@@ -15,7 +15,7 @@ export function foldCase(text: string): string {
 }
 
 /** Counts code points, as SQLite's `length` does. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

@@ -86,7 +86,7 @@ export function buildFileSnapshot(overrides: FileRecord = {}): FileRecord {
 }
 
 /** By default one wallet, "w-1", and no other record. */
-export function buildBackupFile(overrides: FileRecord = {}): FileRecord {
+function buildBackupFile(overrides: FileRecord = {}): FileRecord {
   return {
     format: 'ledger-backup',
     schemaVersion: 1,

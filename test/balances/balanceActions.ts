@@ -5,7 +5,7 @@ import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {enterText, pressButtons} from '../support/userActions';
 
 export const YESTERDAY_MS = Date.parse('2027-03-01T15:00:00+08:00');
-export const COUNTED_AT = Date.parse('2027-03-02T07:00:00+08:00');
+const COUNTED_AT = Date.parse('2027-03-02T07:00:00+08:00');
 export const NOON_MS = Date.parse('2027-03-02T12:00:00+08:00');
 
 /** The accessible name of the balances in the Ledger's header. */
