@@ -9,8 +9,8 @@ textarea:focus {
   outline: none;
 }
 
-/* A phone's text input has no intrinsic minimum width. */
-input {
+/* On a phone, text and text inputs have no intrinsic minimum width. */
+:where(input, [dir='auto']) {
   min-width: 0;
 }
 

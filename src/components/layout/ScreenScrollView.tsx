@@ -13,8 +13,8 @@ import {SPACING} from '../../theme/metrics';
 
 // Clears the screen footer and one row of suggestions or an error.
 const KEYBOARD_CLEARANCE = 150;
-// Keeps the label or column title above a target visible.
-const SCROLL_MARGIN = 32;
+// Keeps the card heading above a target visible.
+const SCROLL_MARGIN = 72;
 
 export const ScrollToViewContext = createContext<
   ((target: View) => void) | null

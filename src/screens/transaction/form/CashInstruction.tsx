@@ -57,7 +57,7 @@ export function CashInstruction({form}: {form: TransactionFormState}) {
       )}
       <View style={styles.row}>
         <AppText
-          variant="control"
+          variant={isNarrow ? 'caption' : 'control'}
           color={tone}
           fixedSize
           style={[styles.text, amounts && styles.instruction]}>
