@@ -2,7 +2,6 @@ import {expect, type Page} from '@playwright/test';
 
 import type {Seed} from '../../dev/seedParameter';
 import type {SqlFault} from '../../dev/standIns/sqlFault';
-import {waitForStableDom} from './waitForStableDom';
 
 type AccessibleName = string | RegExp;
 type ControlRole = 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
@@ -45,8 +44,6 @@ export function createAppDriver(page: Page) {
   async function swipeRow(name: RegExp) {
     const row = page.getByRole('button', {name}).first();
     await row.hover();
-    // Swipeable derives the width of its actions from the row's final layout.
-    await waitForStableDom(page);
     const {x, y, width, height} = (await row.boundingBox())!;
     await page.mouse.move(x + width - 20, y + height / 2);
     await page.mouse.down();

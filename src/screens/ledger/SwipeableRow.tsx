@@ -61,6 +61,13 @@ export const SwipeableRow = memo(
       setSwipedId(null);
     }
 
+    function openDetail() {
+      // A tap on an open row only closes it, which Swipeable does.
+      if (!isSwiped) {
+        handlers.current.openDetail(transaction);
+      }
+    }
+
     function runAction({handler}: (typeof ACTIONS)[number]) {
       swipeableRef.current?.close();
       handlers.current[handler](transaction);
@@ -97,15 +104,7 @@ export const SwipeableRow = memo(
         }}
         onSwipeableClose={clearSwipe}>
         <View onTouchStart={clearSwipe}>
-          <TransactionRow
-            transaction={transaction}
-            // Swipeable closes an open row on a tap.
-            onPress={
-              isSwiped
-                ? undefined
-                : () => handlers.current.openDetail(transaction)
-            }
-          />
+          <TransactionRow transaction={transaction} onPress={openDetail} />
         </View>
       </Swipeable>
     );
