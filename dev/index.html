@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Talakita</title>
-    <link rel="icon" href="./favicon.svg" />
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./styles/index.css" />
   </head>
   <body>

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import logoUrl from '../favicon.svg';
+import logoUrl from '../../src/assets/logo.png?url';
 import {buildSeedUrl, type Seed} from '../seedParameter';
 import {PhoneFrame} from './PhoneFrame';
 
@@ -27,6 +27,7 @@ export function PreviewPage({initialAppUrl}: {initialAppUrl: string}) {
         <iframe ref={iframeRef} title="Talakita app" src={initialAppUrl} />
       </PhoneFrame>
       <section className="preview-controls">
+        <link rel="icon" href={logoUrl} />
         <img src={logoUrl} alt="" width={48} height={48} />
         <h1>Talakita</h1>
         <p>The offline ledger for e-wallet and loading counters.</p>
