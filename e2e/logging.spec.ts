@@ -90,3 +90,18 @@ test('a tap on the backdrop closes a sheet', async ({app, page}) => {
 
   await expect(app.getText('Date and time')).toBeHidden();
 });
+
+test('a hardware keyboard types the amount and replaces the fee', async ({
+  app,
+  page,
+}) => {
+  await app.openApp(100);
+  await app.pressButtons('Cash In');
+
+  await app.getInput('Amount').click();
+  await page.keyboard.type('1,500');
+  await app.pressButtons('Edit fee');
+  await page.keyboard.type('15');
+
+  await app.expectText('Collect ₱1,515.00 cash');
+});

@@ -177,3 +177,16 @@ describe('the backup reminder', () => {
     expect(screen.queryByText(REMINDER_TITLE)).not.toBeOnTheScreen();
   });
 });
+
+it('a failed export removes the confirmation of the previous one', async () => {
+  const ledger = await createTestLedger();
+  await openBackupScreen(ledger);
+  await pressButtons(/^Save to phone/);
+  await screen.findByText('Backup saved');
+  ledger.adapters.fileSystem.setFreeByteCount(0);
+
+  await pressButtons(/^Save to phone/);
+
+  await screen.findByText(/^The backup was not exported/);
+  expect(screen.queryByText('Backup saved')).toBeNull();
+});

@@ -50,6 +50,14 @@ function AddTransactionForm({
 
   useDraftPersistence(draft);
 
+  // The snackbar covers the header's buttons, and its Undo would replace the
+  // new input.
+  useLayoutEffect(() => {
+    if (!isBlank) {
+      showSnackbar(null);
+    }
+  }, [isBlank, showSnackbar]);
+
   useLayoutEffect(() => {
     if (shortcut) {
       resetForm(current => changeDraftType(current, shortcut.txType));

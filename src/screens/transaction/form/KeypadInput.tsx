@@ -66,11 +66,12 @@ export function KeypadInput({
       <TextInput
         ref={ref}
         aria-label={label}
-        value={text}
+        // Not selectTextOnFocus, which can select the first typed character.
+        value={isSelected ? '' : text}
+        placeholder={isSelected ? text : undefined}
         onChangeText={onChangeText}
         onFocus={activateInput}
         showSoftInputOnFocus={false}
-        selectTextOnFocus
         caretHidden
         autoComplete="off"
         autoCorrect={false}
