@@ -54,15 +54,20 @@ describe('highlighting', () => {
 });
 
 describe('a slow search', () => {
+  /** The list scrolls to the top once the throttled query is applied. */
+  async function applyQuery(query: string) {
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await enterText('Search', query);
+    await waitFor(() => expect(scrollTo).toHaveBeenCalled());
+  }
+
   it('is never shown once the query has changed', async () => {
     await launchSearch(ledger);
     const olderSearch = suspendStatement(ledger, 'ana');
     await enterText('Search', 'ana');
     await waitFor(() => expect(olderSearch.isSuspended).toBe(true));
     const newerSearch = suspendStatement(ledger, 'ben');
-    await enterText('Search', 'ben');
-    // The highlights show that the throttled query has been applied.
-    await screen.findAllByText('Customer Ben');
+    await applyQuery('ben');
     const announceText = jest
       .mocked(AccessibilityInfo.announceForAccessibility)
       .mockClear();
@@ -80,10 +85,8 @@ describe('a slow search', () => {
     const slowSearch = suspendStatement(ledger, 'x');
     await enterText('Search', 'x');
     await waitFor(() => expect(slowSearch.isSuspended).toBe(true));
-    await enterText('Search', 'ana');
-    await screen.findByText('Customer Ana PEÑA');
-    await enterText('Search', 'ben');
-    await screen.findAllByText('Customer Ben');
+    await applyQuery('ana');
+    await applyQuery('ben');
     const recordStatement = jest.fn();
     ledger.adapters.sqlite.setInterceptor(recordStatement);
 
