@@ -34,6 +34,9 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${untranspiledPackagePrefixes.join('|')})`,
   ],
+  // The heap grows with each test file. This also selects a worker process on
+  // a 2-core machine, where Jest would otherwise run every file in band.
+  workerIdleMemoryLimit: '1GB',
   // With a cold cache, the first render also transforms lazily loaded modules.
   testTimeout: 180_000,
 };
