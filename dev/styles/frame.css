@@ -1,10 +1,11 @@
 .preview-page {
   display: flex;
   flex: 1;
-  align-items: center;
+  align-items: safe center;
   justify-content: center;
   gap: clamp(16px, 100vw - 704px, 80px);
-  overflow: clip;
+  min-height: 0;
+  overflow-y: auto;
   background: radial-gradient(circle at 40% 45%, #1976d229, transparent 55%)
     var(--backdrop);
   color: var(--text);
@@ -18,13 +19,13 @@
   box-shadow:
     inset 0 0 0 2px #454c56,
     0 24px 64px #0a1e3c4d;
-  transform-origin: top left;
 }
 
 .phone-screen {
   position: relative;
   width: 390px;
-  height: 844px;
+  /* Shorter in a short window, down to the height of a small phone. */
+  height: clamp(620px, 100vh - 40px, 844px);
   overflow: hidden;
   border-radius: 44px;
 
