@@ -1,11 +1,10 @@
 .preview-page {
   display: flex;
   flex: 1;
-  align-items: safe center;
+  align-items: center;
   justify-content: center;
   gap: clamp(16px, 100vw - 704px, 80px);
-  min-height: 0;
-  overflow-y: auto;
+  overflow: clip;
   background: radial-gradient(circle at 40% 45%, #1976d229, transparent 55%)
     var(--backdrop);
   color: var(--text);
@@ -19,13 +18,13 @@
   box-shadow:
     inset 0 0 0 2px #454c56,
     0 24px 64px #0a1e3c4d;
+  transform-origin: top left;
 }
 
 .phone-screen {
   position: relative;
   width: 390px;
-  /* Shorter in a short window, down to the height of a small phone. */
-  height: clamp(620px, 100vh - 40px, 844px);
+  height: 844px;
   overflow: hidden;
   border-radius: 44px;
 
