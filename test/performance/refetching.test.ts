@@ -47,6 +47,19 @@ function emitEventForNextScrollTo(): void {
 
 beforeEach(() => setClock('2026-03-10T12:00:00+08:00'));
 
+async function renderLedgerAtThirdPage(): Promise<TestLedger> {
+  const ledger = await createTestLedger();
+  await ledger.addTransactions(
+    {txType: 'LOAD'},
+    ...Array(2 * PAGE_SIZE).fill({}),
+  );
+  await renderApp(ledger);
+  await screen.findAllByLabelText(/^Cash In of/);
+  emitLedgerScroll(2 * PAGE_SIZE * ROW_HEIGHT);
+  await screen.findByLabelText(/^Load of/);
+  return ledger;
+}
+
 it('a save refetches Earnings only once that tab is open again', async () => {
   const ledger = await createTestLedger();
   await renderApp(ledger);
@@ -83,15 +96,7 @@ it('"Save & new" refetches the Ledger only once that tab is open again', async (
 });
 
 it('a save after paging refetches one Ledger page', async () => {
-  const ledger = await createTestLedger();
-  await ledger.addTransactions(
-    {txType: 'LOAD'},
-    ...Array(2 * PAGE_SIZE).fill({}),
-  );
-  await renderApp(ledger);
-  await screen.findAllByLabelText(/^Cash In of/);
-  emitLedgerScroll(2 * PAGE_SIZE * ROW_HEIGHT);
-  await screen.findByLabelText(/^Load of/);
+  const ledger = await renderLedgerAtThirdPage();
   emitEventForNextScrollTo();
   await enterAmount('750');
   const countQueries = startQueryCounter(ledger);
@@ -104,15 +109,7 @@ it('a save after paging refetches one Ledger page', async () => {
 });
 
 it('the hidden Ledger loads no page while its scroll event is outstanding', async () => {
-  const ledger = await createTestLedger();
-  await ledger.addTransactions(
-    {txType: 'LOAD'},
-    ...Array(2 * PAGE_SIZE).fill({}),
-  );
-  await renderApp(ledger);
-  await screen.findAllByLabelText(/^Cash In of/);
-  emitLedgerScroll(2 * PAGE_SIZE * ROW_HEIGHT);
-  await screen.findByLabelText(/^Load of/);
+  const ledger = await renderLedgerAtThirdPage();
   const countQueries = startQueryCounter(ledger);
 
   await enterAmount('750');
