@@ -1,6 +1,9 @@
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 
 import {useShowSnackbar} from '../context/SnackbarProvider';
+
+// A faster action shows no busy state, which would only flicker.
+const BUSY_DELAY_MS = 300;
 
 /**
  * Runs one async action at a time and ignores calls while it is running, so
@@ -11,6 +14,8 @@ export function useExclusiveAction() {
   // A ref, because a second tap can arrive before a state update renders.
   const isRunningRef = useRef(false);
   const [error, setError] = useState<unknown>(null);
+  const [isBusy, setIsBusy] = useState(false);
+  const isRunning = useCallback(() => isRunningRef.current, []);
 
   async function runAction(action: () => Promise<void>) {
     if (isRunningRef.current) {
@@ -18,6 +23,7 @@ export function useExclusiveAction() {
     }
     isRunningRef.current = true;
     setError(null);
+    const timeoutId = setTimeout(() => setIsBusy(true), BUSY_DELAY_MS);
     try {
       await action();
     } catch (actionError) {
@@ -26,6 +32,8 @@ export function useExclusiveAction() {
       setError(actionError);
     } finally {
       isRunningRef.current = false;
+      clearTimeout(timeoutId);
+      setIsBusy(false);
     }
   }
 
@@ -33,6 +41,8 @@ export function useExclusiveAction() {
     runAction,
     error,
     clearError: () => setError(null),
-    isRunning: () => isRunningRef.current,
+    isRunning,
+    /** True once the running action has taken `BUSY_DELAY_MS`. */
+    isBusy,
   };
 }

@@ -17,7 +17,6 @@ const VARIANTS = {
   danger: {type: 'solid', fill: 'danger', content: 'onPrimary'},
   outline: {type: 'outline', fill: 'card', content: 'accent'},
   text: {type: 'clear', fill: 'card', content: 'accent'},
-  dangerText: {type: 'clear', fill: 'card', content: 'error'},
 } as const satisfies Record<
   string,
   {type: string; fill: ColorName; content: ColorName}

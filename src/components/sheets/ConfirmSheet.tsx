@@ -30,7 +30,7 @@ export function ConfirmSheet({
   onClose,
   children,
 }: PropsWithChildren<ConfirmSheetProps>) {
-  const {runAction, error} = useExclusiveAction();
+  const {runAction, error, isBusy} = useExclusiveAction();
   return (
     <BottomSheet
       title={title}
@@ -42,6 +42,7 @@ export function ConfirmSheet({
           <AppButton
             variant="danger"
             label={confirmLabel}
+            isBusy={isBusy}
             onPress={() => runAction(async () => onConfirm())}
           />
         </ButtonRow>

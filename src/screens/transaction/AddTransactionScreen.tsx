@@ -41,9 +41,13 @@ function AddTransactionForm({
 }: TabScreenProps<'Add'> & {initialDraft: TransactionDraft}) {
   const showSnackbar = useShowSnackbar();
   const checkedSave = useCheckedSave();
-  const form = useTransactionForm(initialDraft, {original: null});
+  const form = useTransactionForm(
+    initialDraft,
+    {original: null},
+    checkedSave.isRunning,
+  );
   const {draft} = form;
-  const {resetForm} = form.actions;
+  const {resetForm, createNextDraft} = form.actions;
   const {settings} = form.context;
   const {shortcut, repeatSource} = route.params ?? {};
   const isBlank = isDraftBlank(draft);
@@ -90,10 +94,12 @@ function AddTransactionForm({
       getTransaction: form.validateDraft,
       deletesDraft: true,
       onSaved: transaction => {
-        startBlankDraft();
         showSnackbar({text: `${summarizeTransaction(transaction)} saved`});
         if (opensLedger) {
+          startBlankDraft();
           navigation.navigate('Ledger');
+        } else {
+          resetForm(createNextDraft(draft));
         }
       },
     });
@@ -119,10 +125,12 @@ function AddTransactionForm({
           <AppButton
             variant="outline"
             label="Save & new"
+            disabled={checkedSave.isBusy}
             onPress={() => saveDraft({opensLedger: false})}
           />
           <AppButton
             label="Save"
+            isBusy={checkedSave.isBusy}
             onPress={() => saveDraft({opensLedger: true})}
           />
         </ButtonRow>

@@ -26,7 +26,8 @@ export type CheckedSave = ReturnType<typeof useCheckedSave>;
 /** Saves a transaction, asking first if its reference is a duplicate. */
 export function useCheckedSave() {
   const {mutateAsync} = useSaveTransaction();
-  const {runAction, error, clearError} = useExclusiveAction();
+  const {runAction, error, clearError, isRunning, isBusy} =
+    useExclusiveAction();
   const [duplicatePrompt, setDuplicatePrompt] =
     useState<DuplicatePrompt | null>(null);
 
@@ -56,5 +57,12 @@ export function useCheckedSave() {
     });
   }
 
-  return {saveTransaction, duplicatePrompt, error, clearError};
+  return {
+    saveTransaction,
+    duplicatePrompt,
+    error,
+    clearError,
+    isRunning,
+    isBusy,
+  };
 }

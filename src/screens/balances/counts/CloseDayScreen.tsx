@@ -25,7 +25,7 @@ export function CloseDayScreen() {
   const showSnackbar = useShowSnackbar();
   const query = useCountPreview();
   const saveMutation = useSaveCount();
-  const {runAction, error} = useExclusiveAction();
+  const {runAction, error, isBusy} = useExclusiveAction();
   const [texts, setTexts] = useState<Partial<Record<string, string>>>({});
   const guard = useDiscardGuard(Object.values(texts).join(''), '');
   const balances = query.data?.balances ?? [];
@@ -56,6 +56,7 @@ export function CloseDayScreen() {
           <SaveErrorNotice error={error} />
           <AppButton
             label="Save count"
+            isBusy={isBusy}
             disabled={!query.isSuccess}
             onPress={() => runAction(saveCount)}
           />

@@ -41,7 +41,11 @@ export function TransferFormScreen({route}: StackScreenProps<'TransferForm'>) {
       footer={
         <>
           <SaveErrorNotice error={form.saveError} />
-          <AppButton label="Save" onPress={form.saveTransfer} />
+          <AppButton
+            label="Save"
+            isBusy={form.isBusy}
+            onPress={form.saveTransfer}
+          />
         </>
       }>
       <ScreenScrollView>

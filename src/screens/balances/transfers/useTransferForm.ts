@@ -27,7 +27,7 @@ export function useTransferForm(original: Transfer | null) {
   const showSnackbar = useShowSnackbar();
   const saveMutation = useSaveTransfers();
   const deleteMutation = useDeleteTransfer();
-  const {runAction, error: saveError} = useExclusiveAction();
+  const {runAction, error: saveError, isBusy} = useExclusiveAction();
 
   const selectableIds = [
     ...listAccountIdsInUse(wallets, balances),
@@ -79,6 +79,7 @@ export function useTransferForm(original: Transfer | null) {
     countedNote: describeCountedAccounts(countedAccountIds, wallets),
     errorState,
     saveError,
+    isBusy,
     guard,
     changeDraft,
     saveTransfer,

@@ -16,6 +16,7 @@ import type {Wallet} from '../../../domain/wallet';
 interface CopyRuleSheetProps {
   sourceRule: FeeRule;
   saveError: unknown;
+  isBusy: boolean;
   onCopy: (targets: FeeRule[]) => void;
   onClose: () => void;
 }
@@ -23,6 +24,7 @@ interface CopyRuleSheetProps {
 export function CopyRuleSheet({
   sourceRule,
   saveError,
+  isBusy,
   onCopy,
   onClose,
 }: CopyRuleSheetProps) {
@@ -62,6 +64,7 @@ export function CopyRuleSheet({
           <SaveErrorNotice error={saveError} />
           <AppButton
             label="Save and copy"
+            isBusy={isBusy}
             disabled={targetIds.length === 0}
             onPress={() =>
               onCopy(feeRules.filter(({id}) => targetIds.includes(id)))

@@ -66,7 +66,7 @@ export function FeeRuleScreen({
       footer={
         <>
           {!isCopying && <SaveErrorNotice error={form.saveError} />}
-          <AppButton label="Save" onPress={saveAndClose} />
+          <AppButton label="Save" isBusy={form.isBusy} onPress={saveAndClose} />
         </>
       }>
       <ScreenScrollView>
@@ -101,6 +101,7 @@ export function FeeRuleScreen({
         <CopyRuleSheet
           sourceRule={rule}
           saveError={form.saveError}
+          isBusy={form.isBusy}
           onCopy={saveAndCopy}
           onClose={() => setIsCopying(false)}
         />

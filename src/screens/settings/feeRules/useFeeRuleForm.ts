@@ -15,7 +15,7 @@ export type FeeRuleForm = ReturnType<typeof useFeeRuleForm>;
 
 export function useFeeRuleForm(rule: FeeRule) {
   const saveMutation = useSaveFeeRules();
-  const {runAction, error: saveError} = useExclusiveAction();
+  const {runAction, error: saveError, isBusy} = useExclusiveAction();
   const [draft, setDraft] = useState(() => createFeeRuleDraft(rule));
   const result = parseFeeRuleDraft(draft);
   const {submitForm, hideErrors, ...errorState} = useFormErrors(result);
@@ -59,6 +59,7 @@ export function useFeeRuleForm(rule: FeeRule) {
     formula: result.value,
     errorState,
     saveError,
+    isBusy,
     guard,
     changeDraft,
     changeMode,

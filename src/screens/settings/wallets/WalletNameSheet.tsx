@@ -20,7 +20,7 @@ interface WalletNameSheetProps {
 export function WalletNameSheet({wallet, onClose}: WalletNameSheetProps) {
   const {wallets} = useSettings();
   const saveMutation = useSaveWalletName(wallet?.id);
-  const {runAction, error: saveError} = useExclusiveAction();
+  const {runAction, error: saveError, isBusy} = useExclusiveAction();
   const [text, setText] = useState(wallet?.name ?? '');
   const [nameError, setNameError] = useState<string>();
   const inputRef = useRef<TextInput>(null);
@@ -53,7 +53,7 @@ export function WalletNameSheet({wallet, onClose}: WalletNameSheetProps) {
       footer={
         <ButtonRow>
           <AppButton variant="outline" label="Cancel" onPress={onClose} />
-          <AppButton label="Save" onPress={saveName} />
+          <AppButton label="Save" isBusy={isBusy} onPress={saveName} />
         </ButtonRow>
       }>
       <TextField

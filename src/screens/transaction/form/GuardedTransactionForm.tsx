@@ -31,7 +31,7 @@ export function GuardedTransactionForm({
 }: GuardedTransactionFormProps) {
   const showSnackbar = useShowSnackbar();
   const checkedSave = useCheckedSave();
-  const form = useTransactionForm(initialDraft, options);
+  const form = useTransactionForm(initialDraft, options, checkedSave.isRunning);
   const [unchangedDraft] = useState(form.draft);
   const guard = useDiscardGuard(form.draft, unchangedDraft);
 
@@ -52,7 +52,13 @@ export function GuardedTransactionForm({
       form={form}
       checkedSave={checkedSave}
       notice={renderNotice(form)}
-      saveButtons={<AppButton label="Save" onPress={saveDraft} />}>
+      saveButtons={
+        <AppButton
+          label="Save"
+          isBusy={checkedSave.isBusy}
+          onPress={saveDraft}
+        />
+      }>
       <DiscardSheet guard={guard} />
     </TransactionForm>
   );

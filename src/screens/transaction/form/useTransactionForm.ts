@@ -16,6 +16,7 @@ import {
   getDraftWallet,
   type TransactionDraft,
 } from '../../../domain/transactionDraft';
+import {useDraftState} from './useDraftState';
 
 const NO_ERRORS: FormErrors<DraftInput> = {};
 
@@ -25,9 +26,10 @@ export type TransactionFormState = ReturnType<typeof useTransactionForm>;
 export function useTransactionForm(
   initialDraft: TransactionDraft,
   {original, countedAt}: Omit<DraftContext, 'settings'>,
+  isSaving: () => boolean,
 ) {
   const settings = useSettings();
-  const [enteredDraft, updateDraft] = useState(initialDraft);
+  const [enteredDraft, draftActions] = useDraftState(initialDraft, isSaving);
   const [activeInput, setActiveInput] = useState<DraftInput>('AMOUNT');
   // While true, the next key replaces the fee instead of appending to it.
   const [isFeeSelected, setIsFeeSelected] = useState(false);
@@ -48,6 +50,8 @@ export function useTransactionForm(
 
   // Created once, so that a key does not re-render the form's memoized parts.
   const actions = useMemo(() => {
+    const {updateDraft, setDraft, createNextDraft} = draftActions;
+
     function changeDraft(changes: Partial<TransactionDraft>) {
       updateDraft(current => ({...current, ...changes}));
     }
@@ -65,6 +69,7 @@ export function useTransactionForm(
     return {
       updateDraft,
       changeDraft,
+      createNextDraft,
       activateAmount,
       activateInput(input: DraftInput) {
         setActiveInput(input);
@@ -85,17 +90,19 @@ export function useTransactionForm(
         returnToAmount();
       },
       resetForm(nextDraft: SetStateAction<TransactionDraft>) {
-        updateDraft(nextDraft);
+        setDraft(nextDraft);
         setShowsErrors(false);
         returnToAmount();
       },
     };
-  }, []);
+  }, [draftActions]);
 
   const pressKey = useCallback(
     (key: string) => {
-      updateDraft(current => {
-        if (activeInput !== 'FEE') {
+      // Type-ahead starts with the amount, as a new form does.
+      const isFeeKey = activeInput === 'FEE' && !isSaving();
+      draftActions.updateDraft(current => {
+        if (!isFeeKey) {
           return {
             ...current,
             amountText: applyKeypadKey(current.amountText, key),
@@ -108,11 +115,12 @@ export function useTransactionForm(
       // The keypad stays active while its input is scrolled out of view.
       setScrollRequest({anchorName: 'TOP'});
     },
-    [activeInput, isFeeSelected],
+    [activeInput, isFeeSelected, isSaving, draftActions],
   );
 
   /** Returns the transaction, or shows the errors and returns null. */
   function validateDraft(): Transaction | null {
+    draftActions.clearTypeAhead();
     const {value, errors} = parseDraft(draft, context, Date.now());
     if (!value) {
       setShowsErrors(true);
