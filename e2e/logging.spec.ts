@@ -56,6 +56,32 @@ test('the amount, fee, keypad and Save buttons fit a 360×640 screen', async ({
   }
 });
 
+test('More fields scrolls to the fields that the keypad covers', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await app.openApp('empty');
+  await app.pressButtons('Cash In');
+  await expect(app.getInput('Reference number')).not.toBeInViewport();
+
+  await app.pressButtons('More fields');
+
+  await expect(app.getInput('Reference number')).toBeInViewport({ratio: 1});
+});
+
+test('a screen that shows a field above the keypad has no More fields key', async ({
+  app,
+  page,
+}) => {
+  await app.openApp('empty');
+
+  await app.pressButtons('Cash In');
+
+  await expect(app.getInput('Reference number')).toBeInViewport({ratio: 1});
+  await expect(page.getByRole('button', {name: 'More fields'})).toBeHidden();
+});
+
 test('Save scrolls an inline error into view', async ({app, page}) => {
   await page.setViewportSize({width: 360, height: 640});
   await app.openApp('empty');

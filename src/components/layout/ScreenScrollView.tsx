@@ -43,8 +43,6 @@ export function ScreenScrollView({
       ref={scrollViewRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      // On a short Android screen, it shows that more fields are below.
-      persistentScrollbar
       contentContainerStyle={{paddingBottom: bottomInset}}>
       <View
         ref={contentRef}

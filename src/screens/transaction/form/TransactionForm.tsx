@@ -39,10 +39,11 @@ export function TransactionForm({
   notice,
   children,
 }: PropsWithChildren<TransactionFormProps>) {
-  const {keyHeight, hasQuickAmountRow} = useKeypadLayout();
+  const {keyHeight, hasQuickAmountRow, coversFields} = useKeypadLayout();
   const fieldsState = useFieldsState(form);
   const {draft, activeInput} = form;
-  const {activateAmount, changeDraft, selectAmount} = form.actions;
+  const {activateAmount, changeDraft, selectAmount, scrollToFields} =
+    form.actions;
   const isKeypadActive = activeInput === 'AMOUNT' || activeInput === 'FEE';
 
   // Android's back button hides the keyboard without blurring its input.
@@ -82,7 +83,11 @@ export function TransactionForm({
               {hasQuickAmountRow && (
                 <QuickAmounts txType={draft.txType} onSelect={selectAmount} />
               )}
-              <Keypad keyHeight={keyHeight} onPressKey={form.pressKey} />
+              <Keypad
+                keyHeight={keyHeight}
+                onPressKey={form.pressKey}
+                onPressMore={coversFields ? scrollToFields : undefined}
+              />
             </View>
           )}
           {saveButtons}
@@ -93,7 +98,9 @@ export function TransactionForm({
           <AmountCard form={form} includesQuickAmounts={!hasQuickAmountRow} />
         </ScrollAnchor>
         {notice}
-        <OptionalFieldsCard form={fieldsState} />
+        <ScrollAnchor name="FIELDS" request={form.scrollRequest}>
+          <OptionalFieldsCard form={fieldsState} />
+        </ScrollAnchor>
       </ScreenScrollView>
       {checkedSave.duplicatePrompt && (
         <DuplicateSheet

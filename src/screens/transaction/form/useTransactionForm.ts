@@ -89,6 +89,9 @@ export function useTransactionForm(
         changeDraft({amountText: formatKeypadText(amountCentavos)});
         returnToAmount();
       },
+      scrollToFields() {
+        setScrollRequest({anchorName: 'FIELDS'});
+      },
       resetForm(nextDraft: SetStateAction<TransactionDraft>) {
         setDraft(nextDraft);
         setShowsErrors(false);
