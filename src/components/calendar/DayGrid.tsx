@@ -46,7 +46,8 @@ export default function DayGrid({monthMs}: {monthMs: number}) {
 }
 
 const styles = StyleSheet.create({
-  calendar: {paddingLeft: 0, paddingRight: 0},
+  // The negative margin makes each day 48 dp wide in a 360 dp sheet.
+  calendar: {paddingLeft: 0, paddingRight: 0, marginHorizontal: -SPACING.sm},
   weekdays: {flexDirection: 'row', paddingBottom: SPACING.xs},
   weekday: {flex: 1},
 });
