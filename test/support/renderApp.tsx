@@ -3,11 +3,15 @@ import {render, screen} from '@testing-library/react-native';
 import {App} from '../../App';
 import type {TestLedger} from './testLedger';
 
-/** Launches the app on `ledger` and waits for the Ledger to load. */
-export async function renderApp({
-  adapters,
-}: Pick<TestLedger, 'adapters'>): Promise<void> {
+export function mountApp({adapters}: Pick<TestLedger, 'adapters'>): void {
   render(<App adapters={adapters} />);
+}
+
+/** Launches the app on `ledger` and waits for the Ledger to load. */
+export async function renderApp(
+  ledger: Pick<TestLedger, 'adapters'>,
+): Promise<void> {
+  mountApp(ledger);
   await screen.findByLabelText(/^Fees today/);
 }
 

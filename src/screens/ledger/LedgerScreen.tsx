@@ -28,6 +28,8 @@ export function LedgerScreen({navigation}: TabScreenProps<'Ledger'>) {
   );
   const pages = query.data?.pages ?? [];
   const dailyFees = pages.flatMap(page => page.dailyFees);
+  // Each card of the overview would repeat the list's error and its Retry.
+  const hidesOverview = query.isError && !query.isFetchNextPageError;
 
   useScrollToTop(listRef);
 
@@ -58,9 +60,11 @@ export function LedgerScreen({navigation}: TabScreenProps<'Ledger'>) {
         ref={listRef}
         query={query}
         header={
-          <LedgerOverview
-            hasTransactions={pages.some(page => page.records.length > 0)}
-          />
+          hidesOverview ? undefined : (
+            <LedgerOverview
+              hasTransactions={pages.some(page => page.records.length > 0)}
+            />
+          )
         }
         emptyState={<EmptyLedger />}
         getDayCaption={day =>
