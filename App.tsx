@@ -20,7 +20,7 @@ function renderCrashScreen(error: Error, resetError: () => void) {
   return (
     <FailureScreen
       title="Something went wrong"
-      message={`Your saved records are safe. Details: ${error.message}`}
+      message={`Your saved records are safe.\n\nDetails: ${error.message}`}
       onRetry={resetError}
     />
   );

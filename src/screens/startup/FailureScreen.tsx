@@ -10,7 +10,8 @@ import {SPACING} from '../../theme/metrics';
 interface FailureScreenProps {
   title: string;
   message: string;
-  onRetry: () => void;
+  /** Omit it if a retry cannot succeed. */
+  onRetry?: () => void;
 }
 
 /** Replaces the whole app, so it does not depend on a navigator. */
@@ -25,7 +26,9 @@ export function FailureScreen({title, message, onRetry}: FailureScreenProps) {
             tone="error"
             title={title}
             message={message}>
-            <AppButton label="Retry" icon="refresh" onPress={onRetry} />
+            {onRetry && (
+              <AppButton label="Retry" icon="refresh" onPress={onRetry} />
+            )}
           </EmptyState>
         </Card>
       </ScrollView>

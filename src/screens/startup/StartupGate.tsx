@@ -7,17 +7,23 @@ import {describeError} from '../../domain/errorText';
 import {type StartupFailure, useStartup} from '../../hooks/useStartup';
 import {FailureScreen} from './FailureScreen';
 
-function describeFailure({isNewerSchema, error}: StartupFailure) {
-  return isNewerSchema
-    ? {
-        title: 'Update Talakita',
-        message:
-          'Your records were saved by a newer version. Update the app to open them. Do not uninstall it: that erases your records.',
-      }
-    : {
-        title: 'Could not open your records',
-        message: `Nothing was deleted. Do not uninstall the app: that erases your records. ${describeError(error)}`,
-      };
+function StartupFailureScreen({
+  isNewerSchema,
+  error,
+  retryStartup,
+}: StartupFailure) {
+  return isNewerSchema ? (
+    <FailureScreen
+      title="Update Talakita"
+      message="Your records were saved by a newer version. Update the app to open them. Do not uninstall it: that erases your records."
+    />
+  ) : (
+    <FailureScreen
+      title="Could not open your records"
+      message={`Nothing was deleted. Do not uninstall the app: that erases your records.\n\n${describeError(error)}`}
+      onRetry={retryStartup}
+    />
+  );
 }
 
 /** Renders `children` once the database is open and the settings are loaded. */
@@ -28,12 +34,7 @@ export function StartupGate({children}: PropsWithChildren) {
       // The native launch background stays visible, so no wrong theme flashes.
       return null;
     case 'failed':
-      return (
-        <FailureScreen
-          {...describeFailure(startup)}
-          onRetry={startup.retryStartup}
-        />
-      );
+      return <StartupFailureScreen {...startup} />;
     case 'ready':
       return (
         <DatabaseContext value={startup.database}>

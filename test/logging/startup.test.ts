@@ -1,8 +1,7 @@
-import {render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {App} from '../../App';
 import {failStatements} from '../support/databaseFaults';
-import {relaunchApp} from '../support/renderApp';
+import {mountApp, relaunchApp} from '../support/renderApp';
 import type {TestLedger} from '../support/testLedger';
 import {pressButtons, pressKeys} from '../support/userActions';
 import {
@@ -35,7 +34,7 @@ it('a database that fails to open shows the cause', async () => {
     .spyOn(ledger.adapters.sqlite, 'openConnection')
     .mockRejectedValue(new Error('unable to open database file'));
 
-  render(<App adapters={ledger.adapters} />);
+  mountApp(ledger);
 
   expect(await screen.findByText('Could not open your records')).toBeVisible();
   expect(screen.getByText(/unable to open database file$/)).toBeVisible();
@@ -46,7 +45,7 @@ it.each(['PRAGMA user_version', 'FROM wallets'])(
   async sqlFragment => {
     await ledger.addTransactions({});
     const removeFault = failStatements(ledger, sqlFragment);
-    render(<App adapters={ledger.adapters} />);
+    mountApp(ledger);
     await screen.findByText('Could not open your records');
     removeFault();
 
@@ -56,14 +55,15 @@ it.each(['PRAGMA user_version', 'FROM wallets'])(
   },
 );
 
-it('a database of a newer version asks for an update', async () => {
+it('a database of a newer version asks for an update instead of a retry', async () => {
   await ledger.database.runWrite(session =>
     session.executeStatement('PRAGMA user_version = 99'),
   );
 
-  render(<App adapters={ledger.adapters} />);
+  mountApp(ledger);
 
   expect(await screen.findByText('Update Talakita')).toBeVisible();
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
 });
 
 describe('a render error', () => {
