@@ -1,6 +1,9 @@
-const SEED_NAMES = ['empty', 'sample', 'longest'] as const;
+const SEED_NAMES = ['empty', 'sample', 'longest', 'newer'] as const;
 
-/** `empty` is a fresh install. A number is a transaction row count. */
+/**
+ * `empty` is a fresh install, and `newer` a database of a later app version.
+ * A number is a transaction row count.
+ */
 export type Seed = (typeof SEED_NAMES)[number] | number;
 
 export function buildSeedUrl(seed: Seed): string {

@@ -1,6 +1,7 @@
 import type {SqliteAdapter} from '../../src/adapters/DeviceAdapters';
 import {updateAppMeta} from '../../src/database/appMetaRepository';
 import type {SqlSession} from '../../src/database/connection';
+import {MIGRATIONS} from '../../src/database/migrations';
 import {openDatabase} from '../../src/database/openDatabase';
 import {listTransactionPage} from '../../src/database/searchRepository';
 import {updateTransaction} from '../../src/database/transactionRepository';
@@ -29,6 +30,8 @@ export async function seedDatabase(
         return insertSampleStore(session);
       case 'longest':
         return insertLongestContent(session);
+      case 'newer':
+        return incrementSchemaVersion(session);
       default:
         return insertHistory(session, {
           rowCount: dataset,
@@ -37,6 +40,12 @@ export async function seedDatabase(
         });
     }
   });
+}
+
+async function incrementSchemaVersion(session: SqlSession): Promise<void> {
+  await session.executeStatement(
+    `PRAGMA user_version = ${MIGRATIONS.length + 1}`,
+  );
 }
 
 /** A year at a small store that tracks its balances. */

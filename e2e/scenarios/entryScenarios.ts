@@ -63,7 +63,11 @@ export const ENTRY_SCENARIOS: Scenario[] = [
     async visitStates(app, inspectState) {
       await app.pressButtons('Cash Out', '₱1,000');
       await app.enterText('Reference number', '0000 111 222345');
+      await app.delaySql('COMMIT');
       await app.pressButtons('Save & new');
+      await app.page.getByRole('progressbar', {name: 'Working'}).waitFor();
+      await inspectState('slow-save', 'Save & new');
+      await app.clearSqlFault();
       await inspectState('save-and-new', 'Cash Out of ₱1,000.00 saved');
       await app.pressButtons('₱1,000');
       await app.enterText('Reference number', '0000111222345');

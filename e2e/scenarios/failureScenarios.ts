@@ -1,3 +1,4 @@
+import {injectRenderFault} from '../support/renderFault';
 import type {Scenario} from './Scenario';
 
 const READ_ERROR = 'Could not read your records';
@@ -49,6 +50,29 @@ export const FAILURE_SCENARIOS: Scenario[] = [
       });
       await app.page.reload();
       await inspectState('error', 'Could not open your records');
+    },
+  },
+  {
+    name: 'newer-database',
+    seed: 'empty',
+    async visitStates(app, inspectState) {
+      await app.page.goto('/?seed=newer');
+      await inspectState('error', 'Update Talakita');
+    },
+  },
+  {
+    name: 'render-error',
+    seed: 100,
+    async visitStates(app, inspectState) {
+      await injectRenderFault(app.page, 'canvas');
+      await app.openTab('Earnings');
+      await inspectState(
+        'chart',
+        'The totals on this screen are still correct.',
+      );
+      await injectRenderFault(app.page, 'input');
+      await app.pressButtons(/^Total fees/);
+      await inspectState('app', 'Something went wrong');
     },
   },
 ];

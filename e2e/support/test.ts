@@ -1,6 +1,7 @@
 import {test as baseTest, expect} from '@playwright/test';
 
 import {type AppDriver, createAppDriver} from './appDriver';
+import {RENDER_FAULT_MESSAGE} from './renderFault';
 
 export {expect};
 
@@ -18,7 +19,10 @@ export const test = baseTest.extend<{app: AppDriver; errorGuard: void}>({
         errors.push(`Uncaught error: ${stack || message}`);
       });
       context.on('console', message => {
-        if (message.type() === 'error') {
+        if (
+          message.type() === 'error' &&
+          !message.text().includes(RENDER_FAULT_MESSAGE)
+        ) {
           errors.push(`console.error: ${message.text()}`);
         }
       });
