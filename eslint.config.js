@@ -102,7 +102,6 @@ module.exports = [
       'ios/',
       'coverage/',
       'dist/',
-      'playwright-report/',
       'test-results/',
       'vendor/',
     ],
