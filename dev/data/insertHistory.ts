@@ -40,7 +40,7 @@ function listDailyRowCounts(
     );
     rowCounts.unshift(dayRowCount);
     remainingCount -= dayRowCount;
-    factor = 0.6 + 0.8 * random.nextFraction();
+    factor = 0.6 + 0.8 * random.generateFraction();
   }
   return rowCounts;
 }
@@ -55,7 +55,7 @@ function listInstants(
   const openingMs = day.startMs + OPENING_OFFSET_MS;
   const firstMs = openingMs < lastMs ? openingMs : day.startMs;
   return Array.from({length: instantCount}, () =>
-    random.nextInteger(firstMs, lastMs),
+    random.generateInteger(firstMs, lastMs),
   ).sort((left, right) => left - right);
 }
 

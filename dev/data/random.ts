@@ -8,27 +8,33 @@ export function createRandom(seed: number) {
   let state = (seed % (MODULUS - 1)) + 1;
 
   /** From 0 inclusive to 1 exclusive. */
-  function nextFraction(): number {
+  function generateFraction(): number {
     state = (state * MULTIPLIER) % MODULUS;
     return state / MODULUS;
   }
 
   /** Both bounds are inclusive. */
-  function nextInteger(min: number, max: number): number {
-    return min + Math.floor(nextFraction() * (max - min + 1));
+  function generateInteger(min: number, max: number): number {
+    return min + Math.floor(generateFraction() * (max - min + 1));
   }
 
-  function nextBoolean(probability: number): boolean {
-    return nextFraction() < probability;
+  function generateBoolean(probability: number): boolean {
+    return generateFraction() < probability;
   }
 
   function pickValue<T>(values: ArrayLike<T>): T {
-    return values[nextInteger(0, values.length - 1)]!;
+    return values[generateInteger(0, values.length - 1)]!;
   }
 
-  function nextString(alphabet: string, length: number): string {
+  function generateString(alphabet: string, length: number): string {
     return Array.from({length}, () => pickValue(alphabet)).join('');
   }
 
-  return {nextFraction, nextInteger, nextBoolean, pickValue, nextString};
+  return {
+    generateFraction,
+    generateInteger,
+    generateBoolean,
+    pickValue,
+    generateString,
+  };
 }

@@ -20,7 +20,7 @@ function createCustomer(random: Random) {
   const networkPrefix = random.pickValue(['0917', '0928', '0945', '0998']);
   return {
     name: `${random.pickValue(FIRST_NAMES)} ${random.pickValue(LAST_NAMES)}`,
-    phoneNumber: `${networkPrefix}000${random.nextString(DIGITS, 4)}`,
+    phoneNumber: `${networkPrefix}000${random.generateString(DIGITS, 4)}`,
   };
 }
 
@@ -40,13 +40,13 @@ export function createTransactionGenerator(
     const feeRule = getFeeRule(feeRules, wallet.id, txType);
     const amountCentavos =
       txType === 'BILLS'
-        ? random.nextInteger(25_000, 300_000)
+        ? random.generateInteger(25_000, 300_000)
         : random.pickValue(WEIGHTED_PESOS[txType]) * CENTAVOS_PER_PESO;
-    const isFeeWaived = random.nextBoolean(0.02);
+    const isFeeWaived = random.generateBoolean(0.02);
     const referenceNo =
       wallet.name === 'Maya'
-        ? random.nextString(`${DIGITS}ABCDEF`, 12)
-        : random.nextString(DIGITS, 13);
+        ? random.generateString(`${DIGITS}ABCDEF`, 12)
+        : random.generateString(DIGITS, 13);
 
     return {
       id: createRecordId(),
@@ -59,16 +59,16 @@ export function createTransactionGenerator(
       feeMode: isFeeWaived ? 'MANUAL' : 'AUTO',
       feeHandling: feeRule.feeHandling,
       providerChargeCentavos: txType === 'LOAD' ? 100 : null,
-      referenceNo: random.nextBoolean(0.9) ? referenceNo : null,
+      referenceNo: random.generateBoolean(0.9) ? referenceNo : null,
       senderNo: txType === 'CASH_OUT' ? customer.phoneNumber : null,
       recipientNo:
         txType === 'CASH_IN' || txType === 'LOAD' ? customer.phoneNumber : null,
-      customerName: random.nextBoolean(0.5) ? customer.name : null,
+      customerName: random.generateBoolean(0.5) ? customer.name : null,
       notes:
-        txType === 'BILLS' || random.nextBoolean(0.08)
+        txType === 'BILLS' || random.generateBoolean(0.08)
           ? random.pickValue(NOTES[txType])
           : null,
-      status: random.nextBoolean(0.015) ? 'VOIDED' : 'ACTIVE',
+      status: random.generateBoolean(0.015) ? 'VOIDED' : 'ACTIVE',
       settledAt: occurredAt,
       createdAt: occurredAt,
       updatedAt: occurredAt,
