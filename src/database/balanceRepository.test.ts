@@ -91,7 +91,7 @@ it.each([
     900_000,
   ],
   [
-    'a provider charge leaves only the wallet',
+    'a provider charge is subtracted only from the wallet',
     {providerChargeCentavos: 300},
     1_101_500,
     899_700,

@@ -1,3 +1,4 @@
+import {recordStatements} from '../../test/support/recordStatements';
 import {createTestLedger, type TestLedger} from '../../test/support/testLedger';
 import {ALL_TRANSACTIONS, type TransactionFilter} from '../domain/search';
 import type {Transaction} from '../domain/transaction';
@@ -193,11 +194,10 @@ describe('the totals', () => {
 
   it('need no second statement when the first page is not full', async () => {
     await addCopies(49, {});
-    const recordStatement = jest.fn();
-    ledger.adapters.sqlite.setInterceptor(recordStatement);
+    const statements = recordStatements(ledger);
 
     await runSearch({});
 
-    expect(recordStatement).toHaveBeenCalledTimes(1);
+    expect(statements).toHaveLength(1);
   });
 });

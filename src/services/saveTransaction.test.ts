@@ -1,5 +1,6 @@
 import {buildDraft} from '../../test/logging/draftBuilders';
 import {buildTransaction} from '../../test/support/builders';
+import {failStatements} from '../../test/support/databaseFaults';
 import {createTestLedger, type TestLedger} from '../../test/support/testLedger';
 import {findDraft, replaceDraft} from '../database/draftRepository';
 import type {Transaction} from '../domain/transaction';
@@ -91,11 +92,7 @@ describe('saveTransaction', () => {
   it.each(['DELETE FROM transaction_draft', 'COMMIT'])(
     'keeps the draft and inserts nothing if %s fails',
     async failingSql => {
-      ledger.adapters.sqlite.setInterceptor(sql => {
-        if (sql.startsWith(failingSql)) {
-          throw new Error('disk I/O error');
-        }
-      });
+      failStatements(ledger, failingSql);
 
       const result = runSave({deletesDraft: true});
 

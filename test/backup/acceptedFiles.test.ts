@@ -16,14 +16,14 @@ const MINIMAL_TEXT = readFileSync(
   'utf8',
 );
 
-async function restoreOnNewPhone(content: string) {
+async function restoreIntoEmptyLedger(content: string) {
   const ledger = await createTestLedger();
   await restoreContent(ledger, content);
   return readLedgerData(ledger);
 }
 
 async function restoreTransaction(overrides: FileRecord) {
-  const {transactions} = await restoreOnNewPhone(
+  const {transactions} = await restoreIntoEmptyLedger(
     buildBackupText({transactions: [buildFileTransaction(overrides)]}),
   );
   return transactions[0];
@@ -69,19 +69,19 @@ describe('a file with only the required fields', () => {
     ['a flat fee in pesos', {id: 'rule-2', flatFeeCentavos: 1_500}],
     ['a missing feeHandling', {id: 'rule-2', feeHandling: 'ADDED'}],
   ])('converts %s of a fee rule', async (_title, expectedRule) => {
-    const {feeRules} = await restoreOnNewPhone(MINIMAL_TEXT);
+    const {feeRules} = await restoreIntoEmptyLedger(MINIMAL_TEXT);
 
     expect(feeRules).toContainEqual(expect.objectContaining(expectedRule));
   });
 
   it('gives each of its two wallets all four fee rules', async () => {
-    const {feeRules} = await restoreOnNewPhone(MINIMAL_TEXT);
+    const {feeRules} = await restoreIntoEmptyLedger(MINIMAL_TEXT);
 
     expect(feeRules).toHaveLength(8);
   });
 
   it('gives the fields that it omits their default setting', async () => {
-    const {fieldSettings} = await restoreOnNewPhone(MINIMAL_TEXT);
+    const {fieldSettings} = await restoreIntoEmptyLedger(MINIMAL_TEXT);
 
     expect(fieldSettings).toMatchObject([
       {field: 'REFERENCE', visible: true, required: true},
@@ -94,7 +94,7 @@ describe('a file with only the required fields', () => {
   });
 });
 
-describe('the content decides', () => {
+describe('validation by content', () => {
   it.each([
     ['minified', JSON.stringify(JSON.parse(MINIMAL_TEXT))],
     [
@@ -128,9 +128,9 @@ describe('the content decides', () => {
       ),
     ],
   ])('a file %s restores the same transactions', async (_title, content) => {
-    const expected = await restoreOnNewPhone(MINIMAL_TEXT);
+    const expected = await restoreIntoEmptyLedger(MINIMAL_TEXT);
 
-    const {transactions} = await restoreOnNewPhone(content);
+    const {transactions} = await restoreIntoEmptyLedger(content);
 
     expect(transactions).toEqual(expected.transactions);
   });
@@ -176,7 +176,7 @@ describe('record values', () => {
       fieldSettings: [{field: 'REFERENCE', visible: false, required: true}],
     });
 
-    const {fieldSettings} = await restoreOnNewPhone(content);
+    const {fieldSettings} = await restoreIntoEmptyLedger(content);
 
     expect(fieldSettings[0]).toMatchObject({visible: false, required: false});
   });
@@ -186,7 +186,7 @@ describe('record values', () => {
       wallets: [buildFileWallet({active: false})],
     });
 
-    const {wallets} = await restoreOnNewPhone(content);
+    const {wallets} = await restoreIntoEmptyLedger(content);
 
     expect(wallets).toMatchObject([{id: 'w-1', active: true}]);
   });

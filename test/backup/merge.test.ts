@@ -197,43 +197,44 @@ it('keeps the fee rules of two wallets that use one rule id', async () => {
   ]);
 });
 
-describe('a new phone with two sales', () => {
-  async function arrangePhones() {
-    const oldPhone = await createTestLedger();
-    await oldPhone.setFeeRule(oldPhone.maya, 'LOAD', {
+describe('a new install with two transactions', () => {
+  async function createLedgerAndBackup() {
+    const sourceLedger = await createTestLedger();
+    await sourceLedger.setFeeRule(sourceLedger.maya, 'LOAD', {
       mode: 'FLAT',
       flatFeeCentavos: 300,
     });
-    await oldPhone.addTransactions({}, {wallet: oldPhone.maya}, {});
-    const newPhone = await createTestLedger();
-    await newPhone.addTransactions({}, {});
-    return {newPhone, content: await exportBackupText(oldPhone)};
+    await sourceLedger.addTransactions({}, {wallet: sourceLedger.maya}, {});
+    const targetLedger = await createTestLedger();
+    await targetLedger.addTransactions({}, {});
+    return {targetLedger, content: await exportBackupText(sourceLedger)};
   }
 
-  it('gets three wallets, the old rates and every transaction', async () => {
-    const {newPhone, content} = await arrangePhones();
+  it('has three wallets, the file’s fee rules and every transaction', async () => {
+    const {targetLedger, content} = await createLedgerAndBackup();
 
-    await restoreContent(newPhone, content, 'MERGE');
+    await restoreContent(targetLedger, content, 'MERGE');
 
-    const {wallets, feeRules, transactions} = await readLedgerData(newPhone);
+    const {wallets, feeRules, transactions} =
+      await readLedgerData(targetLedger);
     expect(wallets.map(wallet => wallet.name)).toEqual([
       'GCash',
       'Maya',
       'Other',
     ]);
     expect(feeRules.filter(rule => rule.mode !== 'NONE')).toMatchObject([
-      {walletId: newPhone.maya.id, txType: 'LOAD', flatFeeCentavos: 300},
+      {walletId: targetLedger.maya.id, txType: 'LOAD', flatFeeCentavos: 300},
     ]);
     expect(transactions).toHaveLength(5);
   });
 
   it('is unchanged by a second merge', async () => {
-    const {newPhone, content} = await arrangePhones();
-    await restoreContent(newPhone, content, 'MERGE');
-    const expectedData = await readLedgerData(newPhone);
+    const {targetLedger, content} = await createLedgerAndBackup();
+    await restoreContent(targetLedger, content, 'MERGE');
+    const expectedData = await readLedgerData(targetLedger);
 
-    await restoreContent(newPhone, content, 'MERGE');
+    await restoreContent(targetLedger, content, 'MERGE');
 
-    expect(await readLedgerData(newPhone)).toEqual(expectedData);
+    expect(await readLedgerData(targetLedger)).toEqual(expectedData);
   });
 });

@@ -35,7 +35,7 @@ it.each([
   ['another format', buildBackupText({format: 'notes'}), WRONG_FORMAT],
   ['a newer version', buildBackupText({schemaVersion: 2}), NEWER_VERSION],
   [
-    'a newer version that follows unfamiliar records',
+    'a newer version that follows records of an unknown shape',
     '{"transactions":[{"amount":5}],"format":"ledger-backup","schemaVersion":2}',
     NEWER_VERSION,
   ],
@@ -86,7 +86,7 @@ it.each([
   );
 });
 
-it('reports a file that is cut at any byte as truncated', async () => {
+it('reports a file that ends at any earlier byte as truncated', async () => {
   const ledger = await createTestLedger();
   const bytes = Buffer.from(VALID_TEXT);
 
@@ -100,7 +100,7 @@ it('reports a file that is cut at any byte as truncated', async () => {
   expect([...failureTexts]).toEqual([TRUNCATED]);
 });
 
-describe('after one bad record among valid ones', () => {
+describe('after one invalid record among valid ones', () => {
   it('the ledger is unchanged', async () => {
     const ledger = await createTestLedger();
     await ledger.addTransactions({}, {});
@@ -121,7 +121,7 @@ describe('after one bad record among valid ones', () => {
   });
 });
 
-describe('an immediate refusal', () => {
+describe('an early rejection', () => {
   it.each([
     [{byteCount: 2_200_000_000}, 'The file is larger than 2 GB.'],
     [{byteCount: 900_000_000, mimeType: 'video/mp4'}, WRONG_FORMAT],

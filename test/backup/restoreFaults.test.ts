@@ -35,7 +35,7 @@ const LARGE_BACKUP = buildBackupText({
 });
 
 /** A ledger with each kind of record and an undo point. */
-async function createUsedLedger() {
+async function createPopulatedLedger() {
   const ledger = await createTestLedger();
   await ledger.addTransactions({}, {wallet: ledger.maya});
   await ledger.addTransfers({});
@@ -78,7 +78,7 @@ function failWrite({adapters}: TestLedger, failingIndex: number) {
 }
 
 it('a full disk during staging changes nothing and is named', async () => {
-  const ledger = await createUsedLedger();
+  const ledger = await createPopulatedLedger();
   const expectedState = await readStoredState(ledger);
   await limitDatabaseGrowth(ledger, 10);
 
@@ -119,7 +119,7 @@ describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
     ],
   ])('with %s', (_title, restoreWithFault, expectedText) => {
     it('changes nothing and names the cause', async () => {
-      const ledger = await createUsedLedger();
+      const ledger = await createPopulatedLedger();
       const expectedState = await readStoredState(ledger);
 
       const failureText = await restoreWithFault(ledger);
@@ -129,7 +129,7 @@ describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
     });
 
     it('succeeds at the next attempt', async () => {
-      const ledger = await createUsedLedger();
+      const ledger = await createPopulatedLedger();
       await restoreWithFault(ledger);
 
       const result = await restoreContent(ledger, LARGE_BACKUP, mode);
@@ -141,7 +141,7 @@ describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
   it('changes nothing, whichever write fails', async () => {
     let failingIndex = 0;
     for (; ; failingIndex++) {
-      const ledger = await createUsedLedger();
+      const ledger = await createPopulatedLedger();
       const expectedState = await readStoredState(ledger);
       failWrite(ledger, failingIndex);
 
@@ -159,7 +159,7 @@ describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
   });
 
   it('succeeds although the cleanup after COMMIT fails', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     const backup = await stageContent(ledger, SMALL_BACKUP);
     jest
       .spyOn(ledger.adapters.fileSystem, 'deletePath')
@@ -171,7 +171,7 @@ describe.each(['REPLACE', 'MERGE'] as const)('%s', mode => {
   });
 
   it('changes nothing if the staged backup was already discarded', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     const backup = await stageContent(ledger, SMALL_BACKUP);
     await applyStagedBackup(getStorage(ledger), backup, mode);
     const expectedState = await readStoredState(ledger);

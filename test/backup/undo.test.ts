@@ -13,7 +13,7 @@ import {buildBackupText, buildFileTransactions} from './fileBuilders';
 
 const BACKUP_TEXT = buildBackupText({transactions: buildFileTransactions(3)});
 
-async function createUsedLedger() {
+async function createPopulatedLedger() {
   const ledger = await createTestLedger();
   await ledger.addTransactions({}, {wallet: ledger.maya});
   await ledger.addTransfers({toAccountId: ledger.maya.id});
@@ -23,7 +23,7 @@ async function createUsedLedger() {
 
 describe('Replace', () => {
   it('leaves only the records of the file', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
 
     await restoreContent(ledger, BACKUP_TEXT);
 
@@ -45,7 +45,7 @@ describe('Replace', () => {
   });
 
   it('keeps the appearance and does not set lastBackupAt', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     await ledger.database.runWrite(session =>
       updateAppMeta(session, {appearance: 'DARK'}),
     );
@@ -59,7 +59,7 @@ describe('Replace', () => {
   });
 
   it('drops the staging tables afterwards', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
 
     await restoreContent(ledger, BACKUP_TEXT);
 
@@ -69,7 +69,7 @@ describe('Replace', () => {
 
 describe('undo', () => {
   it.each(['REPLACE', 'MERGE'] as const)('reverts %s', async mode => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     const expectedData = await readLedgerData(ledger);
     await restoreContent(ledger, BACKUP_TEXT, mode);
 
@@ -79,7 +79,7 @@ describe('undo', () => {
   });
 
   it('is itself undoable, with the transactions that it removed', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     await restoreContent(ledger, BACKUP_TEXT, 'MERGE');
     await ledger.addTransactions({notes: 'After the restore'});
     const expectedData = await readLedgerData(ledger);
@@ -92,7 +92,7 @@ describe('undo', () => {
 
   it('counts the transactions that it removes, and the later ones', async () => {
     freezeClock('2027-01-09T08:00:00Z');
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     await restoreContent(ledger, BACKUP_TEXT, 'MERGE');
     freezeClock('2027-01-09T09:00:00Z');
     await ledger.addTransactions({}, {});
@@ -106,7 +106,7 @@ describe('undo', () => {
   });
 
   it('reverts the first of two identical merges', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     const expectedData = await readLedgerData(ledger);
     await restoreContent(ledger, BACKUP_TEXT, 'MERGE');
     await restoreContent(ledger, BACKUP_TEXT, 'MERGE');
@@ -141,7 +141,7 @@ describe('undo', () => {
 
 describe('the undo file', () => {
   it('is the only file after two restores, and is outside the cache', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
 
     await restoreContent(ledger, BACKUP_TEXT);
     await restoreContent(ledger, BACKUP_TEXT);
@@ -152,7 +152,7 @@ describe('the undo file', () => {
   });
 
   it('of the previous restore still exists at COMMIT', async () => {
-    const ledger = await createUsedLedger();
+    const ledger = await createPopulatedLedger();
     const {sqlite, fileSystem} = ledger.adapters;
     await restoreContent(ledger, BACKUP_TEXT);
     const [previousPath] = fileSystem.listAllFiles();

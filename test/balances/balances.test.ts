@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {updateWallet} from '../../src/services/manageWallets';
+import {failStatements} from '../support/databaseFaults';
 import {renderApp} from '../support/renderApp';
 import {
   enterText,
@@ -88,14 +89,10 @@ describe('the Ledger’s balances', () => {
 
   it('load on a retry after a failed read', async () => {
     const ledger = await createCountedLedger();
-    ledger.adapters.sqlite.setInterceptor(sql => {
-      if (sql.includes('FROM balance_snapshots')) {
-        throw new Error('disk I/O error');
-      }
-    });
+    const removeFault = failStatements(ledger, 'FROM balance_snapshots');
     await renderApp(ledger);
     await screen.findByText('Could not read the balances');
-    ledger.adapters.sqlite.setInterceptor(null);
+    removeFault();
 
     await pressButtons(/retry/i);
 

@@ -25,7 +25,7 @@ describe('the provider charge', () => {
     expect(screen.queryByLabelText('Provider charge')).toBeNull();
   });
 
-  it('can be shown in Field Settings and then leaves the wallet', async () => {
+  it('can be shown in Field Settings and is then subtracted from the wallet', async () => {
     await renderApp(await createCountedLedger());
     await openTab('Settings');
     await pressButtons(/^Field Settings/);

@@ -139,7 +139,7 @@ describe('a stored money move', () => {
     ).toBeVisible();
   });
 
-  it('leaves the list and the balances when it is deleted', async () => {
+  it('is removed from the list and the balances when it is deleted', async () => {
     await openTransferList(NOON_MS);
 
     await pressButtons(ROW_NAME, 'Delete money move', 'Delete');

@@ -237,7 +237,7 @@ describe('a slow Save & new of ₱5 with a manual fee', () => {
 describe('the keypad', () => {
   beforeEach(() => renderAddForm(ledger));
 
-  it('types the amount on arrival', async () => {
+  it('types the amount when the form opens', async () => {
     await pressButtons('1', '2', 'Backspace', 'Decimal point', '5');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.5');

@@ -77,6 +77,15 @@ describe('a new transaction', () => {
     expect(screen.getByLabelText('Date and time, Now')).toBeVisible();
   });
 
+  it('stays on "Now" if the time dialog is cancelled', async () => {
+    await pressButtons(DATE_BUTTON_NAME, /^11:5\d PM$/);
+    await enterText('Time picker', '07:30');
+
+    await pressButtons('Cancel time', 'Done');
+
+    expect(screen.getByLabelText('Date and time, Now')).toBeVisible();
+  });
+
   it('rejects a future time in the sheet', async () => {
     setClock('2026-03-10T16:00:00+08:00');
 

@@ -3,6 +3,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {setClock} from '../environment/clock';
 import {emitAppState} from '../support/appState';
 import {failStatements} from '../support/databaseFaults';
+import {recordStatements} from '../support/recordStatements';
 import {mountApp, renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {pressButtons, pressKeys} from '../support/userActions';
@@ -204,10 +205,7 @@ describe('a Ledger with three pages', () => {
     scrollList(0);
     await openAddForm();
     await pressKeys('500');
-    const statements: string[] = [];
-    ledger.adapters.sqlite.setInterceptor(sql => {
-      statements.push(sql);
-    });
+    const statements = recordStatements(ledger);
 
     await submitForm();
 

@@ -40,7 +40,7 @@ async function measureEntry(...labels: string[]) {
   });
 }
 
-it('a ₱500 Cash In on the usual wallet takes 3 taps', async () => {
+it('a ₱500 Cash In on the last used wallet takes 3 taps', async () => {
   const entry = await measureEntry('Cash In', '₱500', 'Save');
 
   expect(entry).toMatchObject({

@@ -3,6 +3,7 @@ import {ScrollView} from 'react-native';
 
 import {PAGE_SIZE} from '../../src/database/paging';
 import {setClock} from '../environment/clock';
+import {recordStatements} from '../support/recordStatements';
 import {renderApp} from '../support/renderApp';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {openTab, pressButtons, pressKeys} from '../support/userActions';
@@ -17,11 +18,8 @@ const QUERY_PATTERNS = {
 };
 
 /** Returns a function that counts the executions of a query since this call. */
-function startQueryCounter({adapters}: TestLedger) {
-  const statements: string[] = [];
-  adapters.sqlite.setInterceptor(sql => {
-    statements.push(sql);
-  });
+function startQueryCounter(ledger: TestLedger) {
+  const statements = recordStatements(ledger);
   return (queryName: keyof typeof QUERY_PATTERNS) =>
     statements.filter(sql => QUERY_PATTERNS[queryName].test(sql)).length;
 }

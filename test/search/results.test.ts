@@ -3,6 +3,7 @@ import {AccessibilityInfo, ScrollView} from 'react-native';
 
 import {setClock} from '../environment/clock';
 import {failStatements, suspendStatement} from '../support/databaseFaults';
+import {recordStatements} from '../support/recordStatements';
 import {createTestLedger, type TestLedger} from '../support/testLedger';
 import {enterText, pressButtons} from '../support/userActions';
 import {DETAIL_ACTIONS, launchSearch, listRowSummaries} from './searchActions';
@@ -87,13 +88,12 @@ describe('a slow search', () => {
     await waitFor(() => expect(slowSearch.isSuspended).toBe(true));
     await applyQuery('ana');
     await applyQuery('ben');
-    const recordStatement = jest.fn();
-    ledger.adapters.sqlite.setInterceptor(recordStatement);
+    const statements = recordStatements(ledger);
 
     slowSearch.resumeStatement();
 
     await screen.findByText('2 matches');
-    expect(recordStatement).toHaveBeenCalledTimes(1);
+    expect(statements).toHaveLength(1);
   });
 });
 

@@ -1,6 +1,7 @@
+import type {InterceptedSqlite} from './interceptSqlite';
 import type {TestLedger} from './testLedger';
 
-type SqliteOwner = Pick<TestLedger, 'adapters'>;
+type SqliteOwner = {adapters: {sqlite: InterceptedSqlite}};
 
 /** Fails each statement that contains `sqlFragment`, until the result is called. */
 export function failStatements(

@@ -165,7 +165,7 @@ describe('the backup reminder', () => {
     expect(screen.queryAllByText(REMINDER_TITLE)).toHaveLength(expectedCount);
   });
 
-  it('opens the export, and is gone after it', async () => {
+  it('opens the export, and is hidden after it', async () => {
     await launchWithTransactions(20);
 
     await pressButtons(/^Back up your records/);

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {setClock} from '../environment/clock';
+import {recordStatements} from '../support/recordStatements';
 import {relaunchApp, renderApp} from '../support/renderApp';
 import {createTestLedger} from '../support/testLedger';
 import {openTab, pressButtons} from '../support/userActions';
@@ -25,58 +26,6 @@ async function openPreview(content = BACKUP_TEXT) {
   await screen.findByLabelText(/^In this file/);
   return ledger;
 }
-
-it('acceptance 9: a reinstall restores 5 exported transactions with identical fields', async () => {
-  const oldInstall = await createTestLedger();
-  const expectedTransactions = await oldInstall.addTransactions(
-    {referenceNo: '0000111222345', senderNo: '09170000001'},
-    {
-      wallet: oldInstall.maya,
-      txType: 'CASH_OUT',
-      feeHandling: 'DEDUCTED',
-      settledAt: null,
-    },
-    {txType: 'LOAD', providerChargeCentavos: 300, recipientNo: '09280000002'},
-    {
-      txType: 'BILLS',
-      feeMode: 'MANUAL',
-      customerName: 'Peña',
-      notes: 'Meralco\n₱1,843.27',
-    },
-    {status: 'VOIDED'},
-  );
-  await openBackupScreen(oldInstall);
-  await pressButtons(/^Save to phone/);
-  await screen.findByText('Backup saved');
-  screen.unmount();
-  const newInstall = await createTestLedger();
-
-  await renderApp(newInstall);
-  await pressButtons(/^Restore a backup/);
-  await pickBackup(
-    newInstall,
-    oldInstall.adapters.dialogs.savedFiles[0].content,
-  );
-  await pressButtons('Replace all');
-
-  expect(
-    await screen.findByText('This phone now has 5 transactions.'),
-  ).toBeOnTheScreen();
-  expect(await newInstall.listTransactions()).toEqual(expectedTransactions);
-});
-
-it('acceptance 10: a text file is rejected and the 5 transactions remain', async () => {
-  const ledger = await createTestLedger();
-  const expectedTransactions = await ledger.addTransactions({}, {}, {}, {}, {});
-  await openBackupScreen(ledger);
-
-  await pickBackup(ledger, 'Utang ni Aling Nena: 500');
-
-  expect(
-    await screen.findByText('This file is not a valid backup'),
-  ).toBeOnTheScreen();
-  expect(await ledger.listTransactions()).toEqual(expectedTransactions);
-});
 
 it('shows the cause below the rejection', async () => {
   const ledger = await createTestLedger();
@@ -148,10 +97,7 @@ describe('the preview', () => {
 
 it('reads the Ledger before the launch cleanup', async () => {
   const ledger = await createTestLedger();
-  const statements: string[] = [];
-  ledger.adapters.sqlite.setInterceptor(sql => {
-    statements.push(sql);
-  });
+  const statements = recordStatements(ledger);
 
   await renderApp(ledger);
   await screen.findByText('No transactions yet');
