@@ -9,7 +9,7 @@ import {createRecordId} from './recordMetadata';
 import {foldCase} from './text';
 import {MAX_WALLET_NAME_LENGTH, type Wallet} from './wallet';
 
-/** What happened to the records of a backup file. */
+/** The records of a backup file, counted by merge result. */
 export interface MergeCounts {
   addedCount: number;
   updatedCount: number;

@@ -85,8 +85,8 @@ export function useBackupReminder() {
 }
 
 /**
- * Deletes what an interrupted export or restore left behind. Call it in an
- * ancestor of the first screen: that screen's effects queue its reads earlier.
+ * Deletes the temporary data of an interrupted export or restore. Call it in an
+ * ancestor of the first screen, whose effects then queue its reads first.
  */
 export function useLaunchCleanup(): void {
   const storage = useLedgerStorage();

@@ -2,7 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-/** The safe-area inset that a screen must clear: 0 above the tab bar. */
+/** A screen's bottom safe-area padding, which is 0 above the tab bar. */
 export function useBottomInset(): number {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const insets = useSafeAreaInsets();

@@ -76,7 +76,7 @@ export async function saveCount(
   return countedAt;
 }
 
-/** Later counts were compared with an earlier one, so only the latest can go. */
+/** Throws unless `countedAt` is the latest: each count depends on the previous. */
 export async function deleteLatestCount(
   session: SqlSession,
   countedAt: number,

@@ -12,7 +12,7 @@ import {PeriodStepper} from './PeriodStepper';
 // Lazy, so that react-native-calendars is not evaluated at startup.
 const DayGrid = lazy(() => import('./DayGrid'));
 
-/** Six weeks and the weekday row, so the arrows stay put between months. */
+/** Six weeks and the weekday row, so the height is the same for every month. */
 export const CALENDAR_GRID_HEIGHT = 6 * MIN_TOUCH_SIZE + 22;
 
 interface MonthCalendarProps extends CalendarDayOptions {

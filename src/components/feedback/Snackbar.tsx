@@ -24,7 +24,7 @@ export function Snackbar({position}: SnackbarProps) {
   const showSnackbar = useShowSnackbar();
   const isFocused = useIsFocused();
 
-  // An action must not follow the user to a screen that it does not concern.
+  // An action applies only to this screen, so its message is dismissed on blur.
   useFocusEffect(
     useCallback(
       () => () => showSnackbar(current => (current?.action ? null : current)),

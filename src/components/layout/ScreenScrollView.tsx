@@ -11,7 +11,7 @@ import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {SPACING} from '../../theme/metrics';
 
-// Clears the screen footer and one row of suggestions or an error.
+// The height of the screen footer and one row of suggestions or an error.
 const KEYBOARD_CLEARANCE = 150;
 // Keeps the card heading above a target visible.
 const SCROLL_MARGIN = 72;

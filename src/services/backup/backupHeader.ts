@@ -5,7 +5,7 @@ import type {JsonObjectReader} from './jsonObjectReader';
 /**
  * Reads only as far as `format` and `schemaVersion`. They are verified before
  * any record, wherever they are in the file, so that a newer backup is reported
- * as newer and not by its first unfamiliar record.
+ * as newer and not by its first invalid record.
  */
 export async function verifyHeader(reader: JsonObjectReader): Promise<void> {
   let format: unknown;

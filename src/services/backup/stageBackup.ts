@@ -29,7 +29,7 @@ import {getUndoPath} from './undoFiles';
 import {verifyReferences} from './verifyReferences';
 
 // A picked file is readable only after it is copied. Up to this size the copy
-// is quick, so the content decides, whatever the MIME type.
+// is fast, so the content is validated regardless of the MIME type.
 const MAX_COPIED_VIDEO_BYTE_COUNT = 50_000_000;
 
 /** A valid backup whose history is in the staging tables. */

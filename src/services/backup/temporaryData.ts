@@ -21,7 +21,7 @@ export async function discardStagedBackup(
   await Promise.all(cleanups.map(ignoreCleanupFailure));
 }
 
-/** Deletes what an earlier process left behind. Never rejects. */
+/** Deletes the temporary data of an earlier process. Never rejects. */
 export async function deleteTemporaryData(
   storage: LedgerStorage,
 ): Promise<void> {

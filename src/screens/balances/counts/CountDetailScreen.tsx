@@ -69,7 +69,7 @@ export function CountDetailScreen({
             <MenuRow
               icon={{icon: 'playlist-add', tone: 'warning'}}
               title="Add missed transaction"
-              subtitle="A forgotten sale can explain the difference"
+              subtitle="One you forgot to log can explain the difference"
               onPress={() =>
                 navigation.navigate('AddMissedTransaction', {countedAt})
               }
