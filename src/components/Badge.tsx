@@ -5,11 +5,18 @@ import type {Tone} from '../theme/colors';
 import {RADIUS, SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
 
-export function Badge({label, tone}: {label: string; tone: Tone}) {
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+  /** Applies `MAX_FIXED_FONT_SCALE`. */
+  fixedSize?: boolean;
+}
+
+export function Badge({label, tone, fixedSize}: BadgeProps) {
   const palette = usePalette();
   return (
     <View style={[styles.badge, {backgroundColor: palette[`${tone}Tint`]}]}>
-      <AppText variant="small" color={tone}>
+      <AppText variant="small" color={tone} fixedSize={fixedSize}>
         {label}
       </AppText>
     </View>

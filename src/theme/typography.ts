@@ -31,5 +31,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** The limit of the system font scale for running text. */
 export const MAX_FONT_SCALE = 2;
 
+/** From this system font scale, a name and an amount do not fit on one line. */
+export const LARGE_FONT_SCALE = 1.5;
+
 /** The limit for text that is already large or has a fixed-size container. */
 export const MAX_FIXED_FONT_SCALE = 1.2;

@@ -29,11 +29,13 @@ export function TransactionRow({
   match,
 }: TransactionRowProps) {
   const styles = useStyles();
-  const {isNarrow} = useCompactLayout();
+  const {isNarrow, hasLargeText} = useCompactLayout();
   const {txType, amountCentavos, feeCentavos} = transaction;
   const isVoided = transaction.status === 'VOIDED';
   const referenceSuffix = getReferenceSuffix(transaction);
   const field = match?.field;
+  const lineStyle = [styles.line, hasLargeText && styles.wrapping];
+  const leadingStyle = hasLargeText ? styles.fullWidth : styles.flexible;
   return (
     <Pressable
       role={onPress ? 'button' : 'group'}
@@ -47,8 +49,8 @@ export function TransactionRow({
       style={({pressed}) => [styles.row, pressed && onPress && styles.pressed]}>
       <IconCircle {...TX_TYPE_ICONS[txType]} size={isNarrow ? 28 : undefined} />
       <View style={styles.content}>
-        <View style={styles.line}>
-          <AppText variant="strong" numberOfLines={2} style={styles.title}>
+        <View style={lineStyle}>
+          <AppText variant="strong" numberOfLines={2} style={leadingStyle}>
             {`${TX_TYPE_SHORT_LABELS[txType]} · ${transaction.walletNameSnapshot}`}
           </AppText>
           <AppText
@@ -62,8 +64,8 @@ export function TransactionRow({
             {formatCentavos(amountCentavos)}
           </AppText>
         </View>
-        <View style={styles.line}>
-          <View style={styles.details}>
+        <View style={lineStyle}>
+          <View style={[styles.details, leadingStyle]}>
             <AppText
               variant="caption"
               color="secondaryText"
@@ -107,9 +109,10 @@ const useStyles = makeStyles(({colors}) => ({
   pressed: {backgroundColor: colors.chip},
   content: {flex: 1, gap: 2},
   line: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs},
-  title: {flex: 1},
+  wrapping: {flexWrap: 'wrap', rowGap: 0},
+  flexible: {flex: 1},
+  fullWidth: {width: '100%'},
   details: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

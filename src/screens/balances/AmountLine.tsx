@@ -21,7 +21,7 @@ export function AmountLine({label, amount, color}: AmountLineProps) {
       <AppText variant="caption" color="secondaryText" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="control" color={color} tabular>
+      <AppText variant="control" color={color} tabular style={styles.amount}>
         {amount}
       </AppText>
     </View>
@@ -31,9 +31,11 @@ export function AmountLine({label, amount, color}: AmountLineProps) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingVertical: 2,
   },
-  label: {flex: 1},
+  label: {flexShrink: 1},
+  amount: {marginLeft: 'auto'},
 });

@@ -7,6 +7,7 @@ import {useToday} from '../../context/TodayProvider';
 import type {AccountBalance} from '../../domain/balance';
 import {formatInlineDayAndTime} from '../../domain/dateText';
 import {formatCentavos, formatSignedCentavos} from '../../domain/money';
+import {LARGE_FONT_SCALE} from '../../theme/typography';
 import {AccountHeading} from './AccountHeading';
 import {AmountLine} from './AmountLine';
 
@@ -35,6 +36,7 @@ export function BalanceCard({accountId, balance}: BalanceCardProps) {
         <AppText
           variant="heading"
           color={expectedCentavos < 0 ? 'error' : 'text'}
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
           tabular>
           {formatCentavos(expectedCentavos)}
         </AppText>

@@ -8,6 +8,7 @@ import {formatCentavos} from '../../domain/money';
 import {formatCount} from '../../domain/text';
 import type {Totals} from '../../domain/totals';
 import {SPACING} from '../../theme/metrics';
+import {useCompactLayout} from '../../theme/useCompactLayout';
 
 interface BreakdownRowProps {
   icon: TonedIcon;
@@ -24,6 +25,7 @@ export function BreakdownRow({
   periodFeeCentavos,
   onPress,
 }: BreakdownRowProps) {
+  const {hasLargeText} = useCompactLayout();
   const feeText = formatCentavos(totals.feeCentavos);
   const countText = formatCount(totals.transactionCount, 'transaction');
   const amountText = `${formatCentavos(totals.amountCentavos)} handled`;
@@ -34,8 +36,11 @@ export function BreakdownRow({
       style={styles.row}>
       <IconCircle {...icon} />
       <View style={styles.content}>
-        <View style={styles.line}>
-          <AppText variant="strong" numberOfLines={1} style={styles.name}>
+        <View style={[styles.line, hasLargeText && styles.wrapping]}>
+          <AppText
+            variant="strong"
+            numberOfLines={1}
+            style={hasLargeText ? styles.shrinkable : styles.name}>
             {name}
           </AppText>
           <AppText variant="strong" tabular>
@@ -55,7 +60,7 @@ export function BreakdownRow({
           <AppText
             variant="caption"
             color="secondaryText"
-            style={styles.amount}>
+            style={styles.shrinkable}>
             {amountText}
           </AppText>
         </View>
@@ -74,5 +79,5 @@ const styles = StyleSheet.create({
   },
   wrapping: {flexWrap: 'wrap'},
   name: {flex: 1},
-  amount: {flexShrink: 1},
+  shrinkable: {flexShrink: 1},
 });

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {BareInput} from '../../components/inputs/BareInput';
 import {IconButton} from '../../components/inputs/IconButton';
 import {RADIUS, SPACING} from '../../theme/metrics';
+import {MAX_FIXED_FONT_SCALE} from '../../theme/typography';
 
 interface SearchInputProps {
   text: string;
@@ -24,6 +25,7 @@ export function SearchInput({text, onChangeText, autoFocus}: SearchInputProps) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.input}
       />
       {text !== '' && (

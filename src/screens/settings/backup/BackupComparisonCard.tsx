@@ -10,6 +10,7 @@ import {formatDayRange, formatInlineDayAndTime} from '../../../domain/dateText';
 import {groupDigits} from '../../../domain/text';
 import type {StagedBackup} from '../../../services/backup/stageBackup';
 import {RADIUS, SPACING} from '../../../theme/metrics';
+import {useCompactLayout} from '../../../theme/useCompactLayout';
 
 interface BackupComparisonCardProps {
   backup: StagedBackup;
@@ -65,6 +66,7 @@ interface SummaryColumnProps {
 function SummaryColumn({label, summary, isHighlighted}: SummaryColumnProps) {
   const styles = useStyles();
   const today = useToday();
+  const {hasLargeText} = useCompactLayout();
   const {recordCounts, transactionRange} = summary;
   const count = groupDigits(recordCounts.transactions);
   const noun = recordCounts.transactions === 1 ? 'transaction' : 'transactions';
@@ -74,16 +76,18 @@ function SummaryColumn({label, summary, isHighlighted}: SummaryColumnProps) {
       accessible
       role="group"
       aria-label={[label, `${count} ${noun}`, dates].filter(Boolean).join(', ')}
-      style={[styles.column, isHighlighted && styles.highlightedColumn]}>
+      style={[
+        styles.column,
+        hasLargeText && styles.fullWidthColumn,
+        isHighlighted && styles.highlightedColumn,
+      ]}>
       <AppText
         variant="label"
         color={isHighlighted ? 'accent' : 'secondaryText'}>
         {label}
       </AppText>
       <View>
-        <AppText variant="title" fixedSize>
-          {count}
-        </AppText>
+        <AppText variant="title">{count}</AppText>
         <AppText variant="caption" color="secondaryText">
           {noun}
         </AppText>
@@ -96,7 +100,7 @@ function SummaryColumn({label, summary, isHighlighted}: SummaryColumnProps) {
 const useStyles = makeStyles(({colors}) => ({
   file: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   fileText: {flex: 1},
-  columns: {flexDirection: 'row', gap: SPACING.sm},
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   column: {
     flex: 1,
     gap: SPACING.xs,
@@ -104,5 +108,6 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.chip,
   },
+  fullWidthColumn: {minWidth: '100%'},
   highlightedColumn: {backgroundColor: colors.accentTint},
 }));

@@ -75,7 +75,7 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
   return (
     <View style={styles.row}>
       <View style={styles.amount}>
-        <AppText aria-hidden variant="caption" color="secondaryText">
+        <AppText aria-hidden variant="caption" color="secondaryText" fixedSize>
           Amount
         </AppText>
         <KeypadInput
@@ -90,10 +90,10 @@ export function AmountAndFee({form}: {form: TransactionFormState}) {
       </View>
       <View style={styles.fee}>
         <View style={styles.feeLabel}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" fixedSize>
             Fee
           </AppText>
-          <Badge {...FEE_MODE_BADGES[isManual ? 'MANUAL' : 'AUTO']} />
+          <Badge {...FEE_MODE_BADGES[isManual ? 'MANUAL' : 'AUTO']} fixedSize />
         </View>
         <View style={styles.feeValue}>
           <KeypadInput
