@@ -13,6 +13,19 @@ const MIN_KEY_HEIGHT = 38;
 const MAX_KEY_HEIGHT = 56;
 const KEY_ROW_COUNT = 4;
 
+function fitsFieldRow(keypadHeight: number, keyHeight: number): boolean {
+  return keypadHeight - KEY_ROW_COUNT * keyHeight >= MIN_TOUCH_SIZE;
+}
+
+/** Exceeds `MIN_TOUCH_SIZE` only if an optional field stays visible. */
+function calculateKeyHeight(keypadHeight: number): number {
+  if (fitsFieldRow(keypadHeight, MAX_KEY_HEIGHT)) {
+    return MAX_KEY_HEIGHT;
+  }
+  const fittedHeight = Math.floor(keypadHeight / KEY_ROW_COUNT);
+  return Math.max(MIN_KEY_HEIGHT, Math.min(fittedHeight, MIN_TOUCH_SIZE));
+}
+
 /** A short screen omits the quick amount row first, then reduces key height. */
 export function useKeypadLayout() {
   const frame = useSafeAreaFrame();
@@ -25,14 +38,11 @@ export function useKeypadLayout() {
     availableHeight >= (KEY_ROW_COUNT + 1) * MIN_TOUCH_SIZE;
   const keypadHeight =
     availableHeight - (hasQuickAmountRow ? MIN_TOUCH_SIZE : 0);
-  const keyHeight = Math.min(
-    MAX_KEY_HEIGHT,
-    Math.max(MIN_KEY_HEIGHT, Math.floor(keypadHeight / KEY_ROW_COUNT)),
-  );
+  const keyHeight = calculateKeyHeight(keypadHeight);
   return {
     hasQuickAmountRow,
     keyHeight,
-    /** True if no optional field is visible above the keypad. */
-    coversFields: keypadHeight - KEY_ROW_COUNT * keyHeight < MIN_TOUCH_SIZE,
+    /** True unless a whole optional field is visible above the keypad. */
+    coversFields: !fitsFieldRow(keypadHeight, keyHeight),
   };
 }
