@@ -10,6 +10,7 @@ import {View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useShowSnackbar} from '../../context/SnackbarProvider';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {SPACING} from '../../theme/metrics';
 import {Snackbar} from '../feedback/Snackbar';
@@ -34,8 +35,21 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const showSnackbar = useShowSnackbar();
+
+  /** Otherwise it would stay visible on the screen that this touch opens. */
+  function dismissConfirmation() {
+    showSnackbar(current =>
+      current?.action || current?.isError ? current : null,
+    );
+    // Declines to become the touch responder.
+    return false;
+  }
+
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onStartShouldSetResponderCapture={dismissConfirmation}>
       {typeof header === 'string' ? <ScreenHeader title={header} /> : header}
       <View style={styles.body}>
         {children}
