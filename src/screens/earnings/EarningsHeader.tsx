@@ -93,5 +93,9 @@ export function EarningsHeader({
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: SPACING.xs},
-  total: {alignItems: 'center', paddingBottom: SPACING.md},
+  total: {
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
 });
